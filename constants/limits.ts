@@ -1,0 +1,7 @@
+export const MAX_SERVER_NAME_LENGTH = 40;
+
+/** The longest stored commit message or likely cause, in characters. */
+export const MAX_SUMMARY_LENGTH = 240;
+
+export const MAX_RESPONSE_MEGABYTES = 64;
+export const MAX_RESPONSE_BYTES = MAX_RESPONSE_MEGABYTES * 1024 * 1024;

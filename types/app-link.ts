@@ -1,0 +1,12 @@
+import type { ResourceReference } from './resource';
+
+/** The actions whose confirmation a link can open. No link performs an action. */
+export type LinkedAction = 'redeploy' | 'restart';
+
+/** The meaning of a `pierlight://` URL. */
+export type AppLink =
+  | { screen: 'overview'; serverId?: string }
+  | { screen: 'incidents' }
+  | { screen: 'settings' }
+  | ({ screen: 'resource'; confirm?: LinkedAction } & ResourceReference)
+  | ({ screen: 'deploymentLog'; deploymentUuid: string } & ResourceReference);
