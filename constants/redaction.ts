@@ -1,0 +1,2 @@
+/** Replaces a secret in displayed text. Coolify uses the same placeholder. */
+export const REDACTED = '<REDACTED>';
