@@ -13,7 +13,8 @@ export interface HttpResponse {
   /** A browser reports a manual redirect as `opaqueredirect`. */
   type?: string;
   headers: Pick<Headers, 'get'>;
-  body: ReadableStream<Uint8Array> | null;
+  /** Decodes natively. Expo's `TextDecoder` is JavaScript, and slower on Hermes than `JSON.parse`. */
+  text(): Promise<string>;
 }
 
 export type Fetch = (url: string, request: HttpRequest) => Promise<HttpResponse>;
