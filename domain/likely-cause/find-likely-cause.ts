@@ -1,21 +1,30 @@
-import type { LikelyCause, LogEntryList } from '@/types/log';
+import type { LikelyCause, LogEntry, LogEntryList } from '@/types/log';
 import type { SlicedTask } from '@/utils/run-in-slices';
 
 import { stripEscapeSequences } from '../escape-sequences';
+import { findStepCause } from './command-output';
+import { findFailureBlockCause, opensFailureBlock } from './failure-block';
+import { findHealthCheckCause, reportsUnhealthyContainer } from './health-check';
+import { findLastIndex, readLines, type LogLine } from './log-lines';
 
-const ENTRIES_PER_STEP = 200;
-const FAILURE_BLOCK_START = 'Deployment failed: ';
-
-/** Returns the first line of the error in Coolify's failure block, or null without a block. */
+/** Picks the line of a failed deployment's log that says what to fix, or null if none does. */
 export function* findLikelyCause(entries: LogEntryList): SlicedTask<LikelyCause | null> {
-  for (let entryIndex = entries.length - 1; entryIndex >= 0; entryIndex -= 1) {
-    const { output } = entries.getEntry(entryIndex);
-    if (output.startsWith(FAILURE_BLOCK_START)) {
-      const lines = output.split('\n', 2);
-      const lineIndex = lines.length - 1;
-      return { entryIndex, lineIndex, text: stripEscapeSequences(lines[lineIndex] ?? '') };
-    }
-    if (entryIndex % ENTRIES_PER_STEP === 0) yield;
-  }
-  return null;
+  const line = yield* findCauseLine(entries);
+  return line && { ...line, text: stripEscapeSequences(line.text).trim() };
+}
+
+function* findCauseLine(entries: LogEntryList): SlicedTask<LogLine | null> {
+  const reportIndex = yield* findLastIndex(entries.length, (index) =>
+    isFailureReport(entries.getEntry(index)),
+  );
+  // Coolify stores the status before the failure block, so a failed step can be all there is.
+  if (reportIndex === -1) return yield* findStepCause(yield* readLines(entries, 0, entries.length));
+
+  return reportsUnhealthyContainer(entries.getEntry(reportIndex).output)
+    ? yield* findHealthCheckCause(entries, reportIndex)
+    : yield* findFailureBlockCause(entries, reportIndex);
+}
+
+function isFailureReport({ command, output }: LogEntry): boolean {
+  return command === null && (opensFailureBlock(output) || reportsUnhealthyContainer(output));
 }

@@ -1,0 +1,71 @@
+import type { LogEntryList } from '@/types/log';
+import type { SlicedTask } from '@/utils/run-in-slices';
+
+import { findLastIndex, getAnalysedText, readLines, removePrefix, type LogLine } from './log-lines';
+import { pickDiagnostic } from './pick-diagnostic';
+
+const ROLLBACK_MESSAGE = 'New container is not healthy';
+const CONTAINER_LOGS_START = 'Container logs:';
+const PROBE_LOGS_START = 'Healthcheck logs: ';
+const PROBE_LOGS_PREFIX = /^Healthcheck logs: /;
+const RETURN_CODE_SUFFIX = ' | Return code: ';
+const MISSING_EXECUTABLE = /: (?:command )?not found$|executable file not found/;
+
+export function reportsUnhealthyContainer(message: string): boolean {
+  return (
+    message.startsWith(ROLLBACK_MESSAGE) ||
+    message.startsWith(`Deployment failed: ${ROLLBACK_MESSAGE}`)
+  );
+}
+
+/** Finds why the container that entry `reportIndex` rolls back did not become healthy. */
+export function* findHealthCheckCause(
+  entries: LogEntryList,
+  reportIndex: number,
+): SlicedTask<LogLine | null> {
+  const probeLine = yield* findProbeCause(entries, reportIndex);
+  // A probe that cannot run fails whatever the application does.
+  if (probeLine && MISSING_EXECUTABLE.test(getAnalysedText(probeLine))) return probeLine;
+
+  // Otherwise a refused or failed probe is only the symptom of an error in the application.
+  const containerLines = yield* readContainerLines(entries, reportIndex);
+  return (yield* pickDiagnostic(containerLines)) ?? probeLine;
+}
+
+function* findProbeCause(entries: LogEntryList, reportIndex: number): SlicedTask<LogLine | null> {
+  const probeIndex = yield* findLastMessage(entries, reportIndex, PROBE_LOGS_START);
+  if (probeIndex === -1) return null;
+
+  // Docker keeps 4 KB of a probe's output.
+  const lines = (yield* readLines(entries, probeIndex, probeIndex + 1)).map((line) => {
+    const [text = ''] = removePrefix(line, PROBE_LOGS_PREFIX).text.split(RETURN_CODE_SUFFIX);
+    return { ...line, text };
+  });
+  // The probe is `curl … || wget …`, so a missing curl is harmless when wget ran after it.
+  const [firstLine, ...otherLines] = lines;
+  const isCurlMissing = firstLine && MISSING_EXECUTABLE.test(getAnalysedText(firstLine));
+  return yield* pickDiagnostic(
+    isCurlMissing && otherLines.some(({ text }) => text) ? otherLines : lines,
+  );
+}
+
+function* readContainerLines(entries: LogEntryList, reportIndex: number): SlicedTask<LogLine[]> {
+  const headingIndex = yield* findLastMessage(entries, reportIndex, CONTAINER_LOGS_START);
+  if (headingIndex === -1) return [];
+
+  // Coolify requests the last 100 lines.
+  let endIndex = headingIndex + 1;
+  while (endIndex < reportIndex && entries.getEntry(endIndex).command !== null) endIndex += 1;
+  return yield* readLines(entries, headingIndex + 1, endIndex);
+}
+
+function findLastMessage(
+  entries: LogEntryList,
+  endIndex: number,
+  prefix: string,
+): SlicedTask<number> {
+  return findLastIndex(endIndex, (index) => {
+    const { command, output } = entries.getEntry(index);
+    return command === null && output.startsWith(prefix);
+  });
+}
