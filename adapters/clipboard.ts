@@ -1,0 +1,12 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import type { Clipboard } from '@/types/adapters/system';
+
+export function createClipboard(): Clipboard {
+  return {
+    async copyText(text) {
+      const isCopied = await setStringAsync(text);
+      if (!isCopied) throw new Error(`The clipboard refused text of length ${text.length}.`);
+    },
+  };
+}
