@@ -7,7 +7,7 @@ import { generate } from 'selfsigned';
 import { Agent, fetch as undiciFetch } from 'undici';
 
 import type { FakeCoolify } from '@/dev/fake-coolify/fake-coolify';
-import type { Fetch, HttpResponse } from '@/types/adapters/network';
+import type { Fetch } from '@/types/adapters/network';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const IP_ADDRESS_NAME_TYPE = 7;
@@ -63,8 +63,7 @@ async function forwardRequest(
 }
 
 function createFetch(dispatcher: Agent): Fetch {
-  // undici declares its own copy of the ReadableStream type.
-  return (url, request) => undiciFetch(url, { ...request, dispatcher }) as Promise<HttpResponse>;
+  return (url, request) => undiciFetch(url, { ...request, dispatcher });
 }
 
 /** Serves `fake` on a free loopback port, with a certificate authority made for this call. */
