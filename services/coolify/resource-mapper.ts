@@ -85,17 +85,21 @@ function hasKnownHealthCheck(row: ResourceRow, kind: ResourceKind): boolean {
   return row.health_check_enabled || row.custom_healthcheck_found;
 }
 
+/** An unreachable host sets its resources to `exited`, and an excluded container may exit. */
+function isCrashRecorded(row: ResourceRow): boolean {
+  if (!row.server_status || row.status.endsWith(':excluded')) return false;
+  return row.restart_limit_reached || row.container_present;
+}
+
 function toResource(row: ResourceRow, kind: ResourceKind, version: string): ResourceDetails {
   const isUnhealthyMeasured = canReportUnknownHealth(version) || hasKnownHealthCheck(row, kind);
   const status = parseContainerStatus(row.status, isUnhealthyMeasured);
-  // An unreachable host sets all its resources to `exited`, whatever their containers do.
-  const hasExited = status.containerState === 'exited' && row.server_status;
   return {
     ...status,
     uuid: row.uuid,
     kind,
     name: row.name ?? row.uuid,
-    hasCrashed: hasExited && (row.restart_limit_reached || row.container_present),
+    hasCrashed: status.containerState === 'exited' && isCrashRecorded(row),
     hostName: (row.destination?.server ?? row.server)?.name ?? null,
     isHostReachable: row.server_status,
     environmentId: row.environment_id,
