@@ -7,7 +7,7 @@ import {
   removePrefix,
   type LogLine,
 } from './log-lines';
-import { pickDiagnostic, pickFinalMessage } from './pick-diagnostic';
+import { pickDiagnostic, pickFinalSentence } from './pick-diagnostic';
 
 const STEP_LINE = /^#\d+(?: |$)/;
 const STEP_ERROR = /^#\d+ ERROR: /;
@@ -16,11 +16,14 @@ const STEP_OUTPUT_PREFIX = /^#\d+ \d+\.\d+(?: |$)/;
 const SUMMARY_OUTPUT_PREFIX = /^\d+\.\d+ /;
 /** BuildKit cancels the other steps after a failure, and builds on without an importable cache. */
 const HARMLESS_STEP_ERROR = /context canceled|cache importer/;
-const PROCESS_EXIT = /exit code: \d+$/;
+const PROCESS_ERROR = /^#\d+ ERROR: (?:process "|executor failed running)/;
+/** BuildKit could not run the process, and says why in place of an exit code. */
+const RUNTIME_ERROR = /successfully: (?!exit code)/;
 /** 128 plus SIGILL, SIGKILL or SIGSEGV. The process had no chance to say why. */
 const PROCESS_KILLED = /exit code: (?:132|137|139)$/;
 const KILL_MESSAGE = /\b(?:killed|sig(?:ill|kill|segv)|segmentation|illegal instruction|memory)\b/i;
-const EXIT_CODE_LENGTH = 20;
+/** The command precedes the outcome on an error line, and can have any length. */
+const MAX_OUTCOME_LENGTH = 400;
 
 /** Finds the cause in the output of a failed command, which can be a Docker build. */
 export function* findCommandCause(lines: LogLine[]): SlicedTask<LogLine | null> {
@@ -41,14 +44,16 @@ export function* findStepCause(lines: LogLine[]): SlicedTask<LogLine | null> {
   const errorLine = lines[errorIndex];
   if (!errorLine) return null;
 
-  const errorEnd = errorLine.text.slice(-EXIT_CODE_LENGTH).trimEnd();
-  // Without an exit code the error is BuildKit's own, such as a missing file or image.
-  if (!PROCESS_EXIT.test(errorEnd)) return removePrefix(errorLine, STEP_LINE);
+  const outcome = errorLine.text.slice(-MAX_OUTCOME_LENGTH).trimEnd();
+  // An error of BuildKit itself, such as a missing file or image, is the cause.
+  if (!PROCESS_ERROR.test(errorLine.text) || RUNTIME_ERROR.test(outcome)) {
+    return removePrefix(errorLine, STEP_LINE);
+  }
 
   const stepPrefix = errorLine.text.slice(0, errorLine.text.indexOf(' ') + 1);
   const stepLines = yield* readStepOutput(lines.slice(0, errorIndex), stepPrefix);
   const diagnostic = yield* pickDiagnostic(stepLines);
-  if (!PROCESS_KILLED.test(errorEnd)) return diagnostic ?? pickFinalMessage(stepLines);
+  if (!PROCESS_KILLED.test(outcome)) return diagnostic ?? pickFinalSentence(stepLines);
   return diagnostic && KILL_MESSAGE.test(getAnalysedText(diagnostic))
     ? diagnostic
     : removePrefix(errorLine, STEP_LINE);

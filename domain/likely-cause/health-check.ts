@@ -10,6 +10,8 @@ const PROBE_LOGS_START = 'Healthcheck logs: ';
 const PROBE_LOGS_PREFIX = /^Healthcheck logs: /;
 const RETURN_CODE_SUFFIX = ' | Return code: ';
 const MISSING_EXECUTABLE = /: (?:command )?not found$|executable file not found/;
+const SERVER_ERROR_STATUS = /(?:error:|HTTP\/[\d.]+) 5\d\d\b/i;
+const READY_MESSAGE = /\b(?:listening (?:on|at)|running (?:on|at) http|ready in|started on)\b/i;
 
 export function reportsUnhealthyContainer(message: string): boolean {
   return (
@@ -24,12 +26,21 @@ export function* findHealthCheckCause(
   reportIndex: number,
 ): SlicedTask<LogLine | null> {
   const probeLine = yield* findProbeCause(entries, reportIndex);
+  const probeText = probeLine ? getAnalysedText(probeLine) : '';
   // A probe that cannot run fails whatever the application does.
-  if (probeLine && MISSING_EXECUTABLE.test(getAnalysedText(probeLine))) return probeLine;
+  if (MISSING_EXECUTABLE.test(probeText)) return probeLine;
 
   // Otherwise a refused or failed probe is only the symptom of an error in the application.
   const containerLines = yield* readContainerLines(entries, reportIndex);
-  return (yield* pickDiagnostic(containerLines)) ?? probeLine;
+  // Errors before a successful start are harmless, unless the application answers with an error.
+  const readyIndex = SERVER_ERROR_STATUS.test(probeText)
+    ? -1
+    : yield* findLastIndex(containerLines.length, (index) => isReadyLine(containerLines[index]));
+  return (yield* pickDiagnostic(containerLines.slice(readyIndex + 1))) ?? probeLine;
+}
+
+function isReadyLine(line: LogLine | undefined): boolean {
+  return line !== undefined && READY_MESSAGE.test(getAnalysedText(line));
 }
 
 function* findProbeCause(entries: LogEntryList, reportIndex: number): SlicedTask<LogLine | null> {

@@ -1,55 +1,57 @@
 import type { SlicedTask } from '@/utils/run-in-slices';
 
 import { getLineFeatures } from './line-features';
+import { CHAINED_CAUSE, FAILED_ACTION } from './line-patterns';
+import { canBeNotice, listCandidates, type Candidate } from './list-candidates';
 import { getAnalysedText, type LogLine } from './log-lines';
 
 /** A tool stops soon after its error, so earlier output is not analysed. */
 const MAX_LINE_COUNT = 2000;
 
-const MIN_SCORE = 4;
-const HEADING_BONUS = 4;
-const HEADING_PENALTY = 4;
-/** Deducted from the best line so far when the tool goes on working after it. */
+/** Deducted for each later progress line, which suggests that the tool survived the error. */
 const PROGRESS_PENALTY = 2;
 const MAX_PROGRESS_PENALTY = 6;
 
+/** Three or more words, without the ellipsis of unfinished work. */
+const SENTENCE = /^\w\S* \S+ .*[^.]\.?$/;
+
 /** Picks the line of a tool's output that reads most like the cause of its failure. */
 export function* pickDiagnostic(lines: LogLine[]): SlicedTask<LogLine | null> {
-  let best: { line: LogLine; score: number; penalty: number } | null = null;
-  let followsHeading = false;
-  let isInsideWarning = false;
-
-  for (const line of lines.slice(-MAX_LINE_COUNT)) {
+  let best: Candidate | null = null;
+  for (const candidate of yield* listCandidates(lines.slice(-MAX_LINE_COUNT))) {
+    best = best ? chooseCandidate(best, candidate) : candidate;
     yield;
-    const text = getAnalysedText(line);
-    const features = getLineFeatures(text);
-    isInsideWarning =
-      features.kind === 'warning' ||
-      (isInsideWarning && /^\s/.test(text) && !features.hasErrorLabel);
-
-    if (features.kind === 'progress' && best) {
-      best.penalty = Math.min(best.penalty + PROGRESS_PENALTY, MAX_PROGRESS_PENALTY);
-    }
-    if (features.kind === 'message' && !isInsideWarning) {
-      const score =
-        features.score +
-        (followsHeading && text.trim().includes(' ') ? HEADING_BONUS : 0) -
-        (features.isHeading ? HEADING_PENALTY : 0);
-      if (score >= MIN_SCORE && (!best || score > best.score - best.penalty)) {
-        best = { line, score, penalty: 0 };
-      }
-      if (text.trim().includes(' ')) followsHeading = false;
-    }
-    if (features.kind === 'progress' || features.kind === 'warning') followsHeading = false;
-    if (features.isHeading) followsHeading = true;
   }
   return best?.line ?? null;
 }
 
 /** A script often prints one plain sentence and exits. */
-export function pickFinalMessage(lines: LogLine[]): LogLine | null {
+export function pickFinalSentence(lines: LogLine[]): LogLine | null {
   const line = lines.at(-1);
   if (!line) return null;
   const text = getAnalysedText(line);
-  return getLineFeatures(text).kind === 'message' && /^\w.* .* .*[^.]\.?$/.test(text) ? line : null;
+  return getLineFeatures(text).kind === 'message' && SENTENCE.test(text) ? line : null;
+}
+
+function chooseCandidate(earlier: Candidate, later: Candidate): Candidate {
+  if (isDeeperCause(earlier, later)) {
+    return { ...later, totalScore: Math.max(earlier.totalScore, later.totalScore) };
+  }
+  const earlierScore = earlier.totalScore - getProgressPenalty(earlier, later);
+  // Later errors tend to follow from the first one.
+  if (later.totalScore === earlierScore) return canBeNotice(earlier) ? later : earlier;
+  return later.totalScore > earlierScore ? later : earlier;
+}
+
+function isDeeperCause(earlier: Candidate, later: Candidate): boolean {
+  if (later.isHeading) return false;
+  if (CHAINED_CAUSE.test(later.content)) return true;
+  return later.indentation > earlier.indentation && later.score >= earlier.score;
+}
+
+function getProgressPenalty(earlier: Candidate, later: Candidate): number {
+  // A failure without a reason results from an earlier error, however much output is between.
+  if (!later.hasReason && FAILED_ACTION.test(later.content)) return 0;
+  const progressCount = later.progressCount - earlier.progressCount;
+  return Math.min(progressCount * PROGRESS_PENALTY, MAX_PROGRESS_PENALTY);
 }
