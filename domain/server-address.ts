@@ -20,7 +20,7 @@ export type AddressErrorCode =
   | 'invalidAddress'
   | 'credentialsInAddress';
 
-export type AddressResult = { origin: string } | { errorCode: AddressErrorCode };
+type AddressResult = { origin: string } | { errorCode: AddressErrorCode };
 
 function isValidHostname(hostname: string): boolean {
   const isIpv6 = hostname.startsWith('[');

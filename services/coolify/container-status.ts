@@ -1,15 +1,8 @@
-import type { ContainerStatus, Health } from '@/types/resource';
+import { type ContainerStatus, type Health, resourceRecordSchema } from '@/types/resource';
 
 type ContainerState = ContainerStatus['containerState'];
 
-const KNOWN_STATES: ContainerState[] = [
-  'running',
-  'starting',
-  'restarting',
-  'degraded',
-  'paused',
-  'exited',
-];
+const stateSchema = resourceRecordSchema.shape.details.shape.containerState.catch('unknown');
 
 function getHealth(state: ContainerState, words: string[], isUnhealthyMeasured: boolean): Health {
   if (words.includes('excluded')) return 'unknown';
@@ -29,6 +22,6 @@ export function parseContainerStatus(
   isUnhealthyMeasured: boolean,
 ): ContainerStatus {
   const [stateWord, ...words] = rawStatus.split(/[:()]/).map((word) => word.trim());
-  const containerState = KNOWN_STATES.find((state) => state === stateWord) ?? 'unknown';
+  const containerState = stateSchema.parse(stateWord);
   return { containerState, health: getHealth(containerState, words, isUnhealthyMeasured) };
 }

@@ -11,7 +11,7 @@ const FIRST_VERSION_WITH = {
 /** Their restart is a full deployment, which pulls or builds images again on every version. */
 const FULL_RESTART_BUILD_PACKS = ['dockerfile', 'dockerimage', 'dockercompose'];
 
-export interface ServerFeatures {
+interface ServerFeatures {
   canRollBack: boolean;
   canCancel: boolean;
   restartKeepsCommit: boolean;
