@@ -3,11 +3,11 @@ import type { UnparsedLog } from '@/types/log';
 import type { ResourceDetails } from '@/types/resource';
 import type { DeploymentWithLog } from '@/types/server-client';
 
-import { parseContainerStatus } from '../coolify/container-status';
 import { readLog } from './deployment-log';
 import { getDeploymentStatus, isActive, isCommitResolved } from './deployments';
 import { readStatus } from './resource-status';
 import type { SimulatedDeployment, SimulatedResource } from './simulation-types';
+import { parseContainerStatus } from '../coolify/container-status';
 
 export function toResourceDetails(resource: SimulatedResource, nowMs: number): ResourceDetails {
   const { uuid, kind, name, branch, buildPack, siteUrl, host, environment } = resource;

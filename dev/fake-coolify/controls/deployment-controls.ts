@@ -62,7 +62,7 @@ export interface DeploymentControls {
 function toLogEntry(entry: FakeLogEntry): UntimedLogEntry {
   if (typeof entry === 'string') return toLogEntry({ output: entry });
   const { output, type, command = null, hidden = false, batch = 1 } = entry;
-  const stream = type === 'stderr' ? 'stderr' : 'stdout';
+  const stream = type === 'stderr' || type === 'error' ? 'stderr' : 'stdout';
   return { output, stream, command, batch, isHidden: hidden };
 }
 
