@@ -5,8 +5,8 @@ import { callFake, expectSampleResponse, getFakeJson, postToFake } from '@/test/
 
 import { createFakeCoolify, type FakeCoolify, type FakeCoolifyOptions } from './fake-coolify';
 
-const [{ resource_uuid: APP_UUID, deployment_uuid: NEW_UUID }] =
-  actions.deploy_queued.body.deployments;
+const APP_UUID = 'k8w4c0s2g6o1m5q9u3y7b2df';
+const NEW_UUID = actions.start_queued.body.deployment_uuid;
 const QUEUED_UUID = actions.restart_duplicate.body.deployment_uuid;
 const APP_PATH = `/applications/${APP_UUID}`;
 const DEPLOY_BODY = { uuid: APP_UUID };

@@ -15,7 +15,7 @@ const MAX_STORED_DEPLOYMENTS = 40;
 /** The failing apps get no push, so they stay broken until the visitor fixes them. */
 const PUSHED_APP_NAMES = ['docs', 'storefront', 'admin'];
 
-export interface DemoServer {
+interface DemoServer {
   /** The simulation, brought up to the present. */
   getSimulation(): Simulation;
   getResource(uuid: string): SimulatedResource;
