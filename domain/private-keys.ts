@@ -14,6 +14,7 @@ const MAX_HEADER_LENGTH = 64;
 const MIN_BASE64_RUN_LENGTH = 24;
 const BASE64_RUN = new RegExp(String.raw`[A-Za-z0-9+/=\\]{${MIN_BASE64_RUN_LENGTH},}`, 'g');
 const BASE64_TOKEN = /^["']?[A-Za-z0-9+/=\\]+["',]*$/;
+const CAPITAL_LETTER = /[A-Z]/;
 const WORD = /[a-z]{2}/i;
 
 /** Parallel build steps write between a key's lines. A longer gap ends a key that has no footer. */
@@ -50,7 +51,7 @@ export function redactPrivateKeys(text: string, startsInsideKey = false): string
 
 /** Whether `output`, the stripped output of entry `index`, continues a key of an earlier entry. */
 export function continuesPrivateKey(entries: LogEntryList, index: number, output: string): boolean {
-  if (!canHoldKeyBody(output)) return false;
+  if (index === 0 || !canHoldKeyBody(output)) return false;
 
   const precedingText = readPrecedingKeyText(entries, index);
   const text = precedingText + output.slice(0, MAX_HEADER_LENGTH);
@@ -70,7 +71,8 @@ function readPrecedingKeyText(entries: LogEntryList, index: number): string {
   for (let entryIndex = index - 1; entryIndex >= firstIndex; entryIndex -= 1) {
     const output = stripEscapeSequences(entries.getEntry(entryIndex).output.slice(-MAX_KEY_LENGTH));
     text = output + text;
-    gapLength = canHoldKeyBody(output) ? 0 : gapLength + 1;
+    // Paths and numbers can pass for body lines, but random base64 has capital letters.
+    gapLength = canHoldKeyBody(output) && CAPITAL_LETTER.test(output) ? 0 : gapLength + 1;
     if (gapLength > MAX_GAP_LENGTH || text.length >= MAX_KEY_LENGTH) break;
   }
   return text;
@@ -88,7 +90,7 @@ function isBodyLine(line: string): boolean {
   const trimmedLine = line.trimEnd();
   const tokenIndex = trimmedLine.lastIndexOf(' ') + 1;
   const token = trimmedLine.slice(tokenIndex);
-  if (!BASE64_TOKEN.test(token)) return false;
+  if (!BASE64_TOKEN.test(token.slice(0, MAX_KEY_LENGTH))) return false;
   const prefix = trimmedLine.slice(0, tokenIndex);
   return token.length >= MIN_BASE64_RUN_LENGTH || prefix.endsWith('| ') || !WORD.test(prefix);
 }

@@ -95,7 +95,7 @@ function redactEncodedPayloads(text: string): string {
 }
 
 function redactUrlCredentials(text: string): string {
-  if (!text.includes(SCHEME_SEPARATOR)) return text;
+  if (!text.includes(SCHEME_SEPARATOR) || !(text.includes('@') || text.includes('='))) return text;
   return text
     .split(SCHEME_SEPARATOR)
     .map((part, index) => (index === 0 ? part : part.replace(URL_AFTER_SCHEME, redactUrl)))
