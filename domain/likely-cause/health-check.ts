@@ -1,14 +1,14 @@
 import type { LogEntryList } from '@/types/log';
 import type { SlicedTask } from '@/utils/run-in-slices';
 
-import { findLastIndex, getAnalysedText, readLines, removePrefix, type LogLine } from './log-lines';
+import { findLastIndex, getAnalysedText, readLines, type LogLine } from './log-lines';
 import { pickDiagnostic } from './pick-diagnostic';
 
 const ROLLBACK_MESSAGE = 'New container is not healthy';
 const CONTAINER_LOGS_START = 'Container logs:';
 const PROBE_LOGS_START = 'Healthcheck logs: ';
-const PROBE_LOGS_PREFIX = /^Healthcheck logs: /;
-const RETURN_CODE_SUFFIX = ' | Return code: ';
+const PROBE_LOGS_MARKUP = /^Healthcheck logs: (?:\(no logs\))?| \| Return code: .*/g;
+const WGET = /\bwget\b/;
 const MISSING_EXECUTABLE = /: (?:command )?not found$|executable file not found/;
 const SERVER_ERROR_STATUS = /(?:error:|HTTP\/[\d.]+) 5\d\d\b/i;
 const READY_MESSAGE = /\b(?:listening (?:on|at)|running (?:on|at) http|ready in|started on)\b/i;
@@ -25,39 +25,47 @@ export function* findHealthCheckCause(
   entries: LogEntryList,
   reportIndex: number,
 ): SlicedTask<LogLine | null> {
-  const probeLine = yield* findProbeCause(entries, reportIndex);
-  const probeText = probeLine ? getAnalysedText(probeLine) : '';
-  // A probe that cannot run fails whatever the application does.
-  if (MISSING_EXECUTABLE.test(probeText)) return probeLine;
+  // Coolify's probe is `curl -s … || wget …`, so either one can be missing without harm.
+  const probeLines = yield* readProbeLines(entries, reportIndex);
+  const responseLines = probeLines.filter((line) => !matchesLine(line, MISSING_EXECUTABLE));
+  const missingExecutableLine = probeLines.find((line) => matchesLine(line, MISSING_EXECUTABLE));
+  if (
+    missingExecutableLine &&
+    responseLines.length === 0 &&
+    !matchesLine(missingExecutableLine, WGET)
+  ) {
+    return missingExecutableLine;
+  }
 
-  // Otherwise a refused or failed probe is only the symptom of an error in the application.
+  // A failed probe is often only the symptom of an error in the application. An error before a
+  // successful start is harmless, unless the application answers with an error.
   const containerLines = yield* readContainerLines(entries, reportIndex);
-  // Errors before a successful start are harmless, unless the application answers with an error.
-  const readyIndex = SERVER_ERROR_STATUS.test(probeText)
+  const readyIndex = responseLines.some((line) => matchesLine(line, SERVER_ERROR_STATUS))
     ? -1
-    : yield* findLastIndex(containerLines.length, (index) => isReadyLine(containerLines[index]));
-  return (yield* pickDiagnostic(containerLines.slice(readyIndex + 1))) ?? probeLine;
-}
-
-function isReadyLine(line: LogLine | undefined): boolean {
-  return line !== undefined && READY_MESSAGE.test(getAnalysedText(line));
-}
-
-function* findProbeCause(entries: LogEntryList, reportIndex: number): SlicedTask<LogLine | null> {
-  const probeIndex = yield* findLastMessage(entries, reportIndex, PROBE_LOGS_START);
-  if (probeIndex === -1) return null;
-
-  // Docker keeps 4 KB of a probe's output.
-  const lines = (yield* readLines(entries, probeIndex, probeIndex + 1)).map((line) => {
-    const [text = ''] = removePrefix(line, PROBE_LOGS_PREFIX).text.split(RETURN_CODE_SUFFIX);
-    return { ...line, text };
-  });
-  // The probe is `curl … || wget …`, so a missing curl is harmless when wget ran after it.
-  const [firstLine, ...otherLines] = lines;
-  const isCurlMissing = firstLine && MISSING_EXECUTABLE.test(getAnalysedText(firstLine));
-  return yield* pickDiagnostic(
-    isCurlMissing && otherLines.some(({ text }) => text) ? otherLines : lines,
+    : yield* findLastIndex(containerLines.length, (index) =>
+        matchesLine(containerLines[index], READY_MESSAGE),
+      );
+  return (
+    (yield* pickDiagnostic(containerLines.slice(readyIndex + 1))) ??
+    (yield* pickDiagnostic(responseLines)) ??
+    missingExecutableLine ??
+    null
   );
+}
+
+function matchesLine(line: LogLine | undefined, pattern: RegExp): boolean {
+  return line !== undefined && pattern.test(getAnalysedText(line));
+}
+
+/** Returns the last probe's output, of which Docker keeps 4 KB. */
+function* readProbeLines(entries: LogEntryList, reportIndex: number): SlicedTask<LogLine[]> {
+  const probeIndex = yield* findLastMessage(entries, reportIndex, PROBE_LOGS_START);
+  if (probeIndex === -1) return [];
+
+  const lines = yield* readLines(entries, probeIndex, probeIndex + 1);
+  return lines
+    .map((line) => ({ ...line, text: line.text.replace(PROBE_LOGS_MARKUP, '') }))
+    .filter(({ text }) => text.trim() !== '');
 }
 
 function* readContainerLines(entries: LogEntryList, reportIndex: number): SlicedTask<LogLine[]> {

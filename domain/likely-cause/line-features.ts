@@ -1,7 +1,8 @@
 import * as patterns from './line-patterns';
 
 /** What a line is, as far as its own text shows. Only a `message` can be the cause. */
-type LineKind = 'blank' | 'trace' | 'advice' | 'warning' | 'wrapper' | 'progress' | 'message';
+export type LineKind =
+  'blank' | 'trace' | 'advice' | 'warning' | 'wrapper' | 'progress' | 'message';
 
 export interface LineFeatures {
   /** The text without tags and indentation. */
@@ -14,6 +15,7 @@ export interface LineFeatures {
   hasFailure: boolean;
   /** The message says what is wrong, or where. */
   hasReason: boolean;
+  /** The line has a label of its own, apart from a tag that the whole report has. */
   hasErrorLabel: boolean;
   /** The line announces that the cause follows. */
   isHeading: boolean;
@@ -28,9 +30,10 @@ export function getLineFeatures(text: string): LineFeatures {
   const indentedText = text.replace(patterns.SOURCE_TAG, '');
   const taggedText = indentedText.trimStart();
   const content = taggedText.replace(patterns.REPORT_TAG, '').replace(patterns.DECORATION, '');
-  const hasErrorLabel = patterns.ERROR_LABEL.test(content) || patterns.REPORT_TAG.test(taggedText);
+  const hasErrorLabel = patterns.ERROR_LABEL.test(content);
+  const isLabelled = hasErrorLabel || patterns.REPORT_TAG.test(taggedText);
   const kind = getLineKind(content);
-  const failureScore = kind === 'message' ? scoreFailure(content, hasErrorLabel) : 0;
+  const failureScore = kind === 'message' ? scoreFailure(content, isLabelled) : 0;
   const reasonScore = kind === 'message' ? scoreReason(content) : 0;
   const introducesFailure =
     content.endsWith(':') && (kind === 'wrapper' || failureScore > 0) && reasonScore === 0;
@@ -52,13 +55,13 @@ function getLineKind(content: string): LineKind {
   if (patterns.WARNING.test(content)) return 'warning';
   if (patterns.SYSTEM_ERROR.test(content)) return 'message';
   if (patterns.ADVICE.test(content)) return 'advice';
-  if (patterns.WRAPPER.test(content)) return 'wrapper';
+  if (patterns.WRAPPER.test(content)) return patterns.DEFECT.test(content) ? 'message' : 'wrapper';
   if (patterns.PROGRESS.test(content)) return 'progress';
   return 'message';
 }
 
-function scoreFailure(content: string, hasErrorLabel: boolean): number {
-  if (hasErrorLabel) return STRONG_WEIGHT;
+function scoreFailure(content: string, isLabelled: boolean): number {
+  if (isLabelled) return STRONG_WEIGHT;
   return patterns.FAILED_ACTION.test(content) ? WEAK_WEIGHT : 0;
 }
 

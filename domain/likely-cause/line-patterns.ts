@@ -26,11 +26,14 @@ export const TRACE = joinPatternsIgnoringCase(
 export const PYTHON_FRAME = /^File ".*", line \d/;
 
 export const ADVICE = joinPatternsIgnoringCase(
-  /^(?:= )?(?:note|help|hint|tip|usage)\b|^https?:\S+$|complete log|error reference/,
+  /^(?:= )?(?:note|help|hint|tip)\b|^https?:\S+$|complete log|error reference/,
   /^\W?(?:see|learn more|read more|for (?:more|further|help)|visit|try|(?:re-?)?run|you (?:can|may)|if you|to (?:see|fix|enable)|check the)\b/,
   // Properties of an error object.
   /^(?:code|errno|syscall|path|cwd|signal)\b:? \S+$|^(?:command|arguments):? (?:sh )?-c /,
 );
+
+/** Starts the help text that a tool prints when it is called wrongly. */
+export const USAGE = /^usage:/i;
 
 export const WARNING = joinPatternsIgnoringCase(
   /^\W{0,4}(?:[\w:-]+[ :])?(?:warn(?:ing)?|notice|deprecat\w+)\b|^(?:w: |⚠)|\wwarning: /,
@@ -47,8 +50,8 @@ export const PROGRESS = joinPatternsIgnoringCase(
 
 /** Reports that something else failed. */
 export const WRAPPER = joinPatternsIgnoringCase(
-  /\bexit(?:ed)?(?: with)?(?: error| exit)? (?:code|status):? \(?(?!137)\d|\bexited \(\d|non-zero|returned (?:an )?error code|returned \d+ exit/,
-  /(?:did not|didn't) (?:complete|run|exit) successfully|\*\*\* \[.{1,80}\] Error \d|\bexiting due to/,
+  /\bexit(?:ed)?(?: with)?(?: error| exit)? (?:code|status):? \(?(?!137)\d|\bexited \(\d|non-zero|returned (?:an )?(?:error code|status)|returned \d+ exit/,
+  /(?:did not|didn't) (?:complete|run|exit) successfully|\*\*\* \[.{1,80}\] Error \d|\bexiting (?:due to|now)/,
   /\b(?:build|compilation|command|script|task|process|install(?:ation)?) (?:has )?(?:failed|failure|errors?|terminated|aborted)(?: occurred)?(?:\W*$| with | in \d| because of | for )/,
   /\b(?:failed to|could not) (?:compile|build)(?:\W*$| [`\w])|\bfailed (?:for task|to run custom|building|with errors)/,
   /\b\d+ (?:previous )?(?:errors?|problems?)\b|\berrors? occurred\b[^:]{0,160}(?::?$|: http)|\b(?:see|errors?) above\b|\baborted!$/,

@@ -1,7 +1,13 @@
 import type { SlicedTask } from '@/utils/run-in-slices';
 
-import { getLineFeatures, STRONG_WEIGHT, WEAK_WEIGHT, type LineFeatures } from './line-features';
-import { PYTHON_FRAME } from './line-patterns';
+import {
+  getLineFeatures,
+  STRONG_WEIGHT,
+  WEAK_WEIGHT,
+  type LineFeatures,
+  type LineKind,
+} from './line-features';
+import { PYTHON_FRAME, USAGE } from './line-patterns';
 import { getAnalysedText, type LogLine } from './log-lines';
 
 /** Moves from a heading to the lines that it announces. */
@@ -25,21 +31,15 @@ export function* listCandidates(lines: LogLine[]): SlicedTask<Candidate[]> {
   const candidates: Candidate[] = [];
   let progressCount = 0;
   let followsHeading = false;
-  let isInsideWarning = false;
 
   for (const [index, current] of analysedLines.entries()) {
-    const { kind, indentation, hasErrorLabel, isHeading } = current;
-    isInsideWarning = kind === 'warning' || (isInsideWarning && indentation > 0 && !hasErrorLabel);
+    const { kind, isHeading } = current;
     const totalScore =
       current.score +
       (followsHeading ? HEADING_WEIGHT : 0) -
       (isHeading ? HEADING_WEIGHT : 0) +
       (analysedLines[index + 1]?.kind === 'trace' ? TRACE_WEIGHT : 0);
-    if (
-      totalScore >= WEAK_WEIGHT &&
-      !isInsideWarning &&
-      isStatement(current, analysedLines[index - 1])
-    ) {
+    if (totalScore >= WEAK_WEIGHT && isStatement(current)) {
       candidates.push({ ...current, totalScore, progressCount });
     }
     if (kind === 'progress') progressCount += 1;
@@ -56,18 +56,27 @@ export function canBeNotice({ hasFailure, totalScore }: Candidate): boolean {
 
 function* analyseLines(lines: LogLine[]): SlicedTask<AnalysedLine[]> {
   const analysedLines: AnalysedLine[] = [];
+  let isInsideUsage = false;
   for (const line of lines) {
-    analysedLines.push({ ...getLineFeatures(getAnalysedText(line)), line });
+    const features = getLineFeatures(getAnalysedText(line));
+    isInsideUsage = USAGE.test(features.content) || (isInsideUsage && !features.hasErrorLabel);
+    const kind = isInsideUsage ? 'advice' : getKindInContext(features, analysedLines.at(-1));
+    analysedLines.push({ ...features, kind, line });
     yield;
   }
   return analysedLines;
 }
 
-/** Excludes the source line of a Python frame, and a bare file name below a heading. */
-function isStatement(current: LineFeatures, previous: LineFeatures | undefined): boolean {
-  if (current.kind !== 'message') return false;
-  if (previous && PYTHON_FRAME.test(previous.content) && !current.hasErrorLabel) return false;
-  return current.score > 0 || current.content.includes(' ');
+/** An indented line without a label continues a warning, or is the source of a Python frame. */
+function getKindInContext(current: LineFeatures, previous: LineFeatures | undefined): LineKind {
+  if (!previous || current.indentation === 0 || current.hasErrorLabel) return current.kind;
+  if (previous.kind === 'warning') return 'warning';
+  return PYTHON_FRAME.test(previous.content) ? 'trace' : current.kind;
+}
+
+/** Excludes a bare file name or a subheading below a heading. */
+function isStatement({ kind, score, content }: LineFeatures): boolean {
+  return kind === 'message' && (score > 0 || (content.includes(' ') && !content.endsWith(':')));
 }
 
 /** A heading covers the lines up to its first diagnostic, or a whole list of them. */
