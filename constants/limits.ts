@@ -1,4 +1,5 @@
 export const MAX_SERVER_NAME_LENGTH = 40;
+export const MAX_SEARCH_LENGTH = 200;
 
 /** The longest stored commit message or likely cause, in characters. */
 export const MAX_SUMMARY_LENGTH = 240;

@@ -17,10 +17,12 @@ const LIGHT_COLORS = {
   dangerBorder: '#F7C9CD',
   warning: '#92400E',
   warningSurface: '#FEF3C7',
+  warningFill: '#D97706',
   /** Chart bars, switch tracks and sheet handles. */
   neutralFill: '#C7C5D9',
   searchMatch: '#FEF0B8',
   backdrop: 'rgba(15, 18, 38, 0.6)',
+  shadow: 'rgba(30, 27, 75, 0.22)',
   /** Text and icons on the primary gradient and on `destructive`. */
   onFill: '#FFFFFF',
   primaryStart: '#6D28D9',
@@ -53,9 +55,11 @@ const DARK_COLORS: ThemeColors = {
   dangerBorder: '#6B2A42',
   warning: '#FCD34D',
   warningSurface: '#3A2E1A',
+  warningFill: '#FCD34D',
   neutralFill: '#494D7A',
   searchMatch: '#54461F',
   backdrop: 'rgba(3, 4, 12, 0.7)',
+  shadow: 'rgba(0, 0, 0, 0.6)',
   heroBackground: '#2E2460',
 };
 
@@ -88,12 +92,15 @@ export const TYPOGRAPHY = {
   title: { fontFamily: FONTS.extrabold, fontSize: 28, lineHeight: 34, letterSpacing: -0.8 },
   heading: { fontFamily: FONTS.extrabold, fontSize: 21, lineHeight: 27, letterSpacing: -0.5 },
   button: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 21 },
+  compactButton: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 19 },
   rowTitle: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 21, letterSpacing: -0.2 },
   rowLabel: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 21, letterSpacing: -0.2 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 21 },
   secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
+  footnote: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
   tabLabel: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 14 },
   sectionLabel: {
     fontFamily: FONTS.bold,
@@ -118,11 +125,21 @@ export const RADII = {
   pill: 999,
 } as const;
 
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  rowInset: 14,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const SIZES = {
   border: 1,
   iconTile: 34,
+  headerControl: 38,
   touchTarget: 44,
   /** Keeps lines readable on a tablet. */
   maxContentWidth: 680,
@@ -132,3 +149,15 @@ export const SIZES = {
 export const MAX_FONT_SCALE = 2;
 export const DISABLED_OPACITY = 0.45;
 export const SPRING = { damping: 22, stiffness: 340, mass: 0.7 } as const;
+
+/** No line height, which misplaces the text of an input on iOS. The field's border shows focus. */
+export const TEXT_INPUT_STYLE: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  alignSelf: 'stretch',
+  padding: 0,
+  fontFamily: FONTS.regular,
+  fontSize: 16,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};

@@ -41,3 +41,11 @@ export const activeDeploymentSchema = deploymentSchema.extend({
   isStalled: z.boolean(),
 });
 export type ActiveDeployment = z.infer<typeof activeDeploymentSchema>;
+
+/** A deployment together with what its log said when it was read. */
+export interface DeploymentObservation {
+  deployment: Deployment;
+  phase: DeploymentPhase | null;
+  cause: string | null;
+  isCauseFinal: boolean;
+}

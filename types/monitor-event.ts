@@ -2,6 +2,15 @@ import { z } from 'zod';
 
 import { deploymentSchema } from './deployment';
 
+const resourceEventTypeSchema = z.enum([
+  'becameUnhealthy',
+  'crashed',
+  'stopped',
+  'recovered',
+  'started',
+]);
+export type ResourceEventType = z.infer<typeof resourceEventTypeSchema>;
+
 /** A change that a poll found. `id` is stable, so a repeated delivery replaces its notification. */
 export const monitorEventSchema = z.discriminatedUnion('type', [
   z.object({
@@ -12,7 +21,7 @@ export const monitorEventSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     id: z.string(),
-    type: z.enum(['becameUnhealthy', 'crashed', 'stopped', 'recovered', 'started']),
+    type: resourceEventTypeSchema,
     resourceUuid: z.string(),
   }),
   z.object({

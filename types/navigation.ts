@@ -12,13 +12,14 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Onboarding: undefined;
-  NotificationPermission: undefined;
+  NotificationPermission: { next: 'editor' | 'demo' };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ServerList: undefined;
   ServerEditor: { serverId: string } | undefined;
   ResourceDetail: ResourceReference & { confirm?: LinkedAction };
   DeploymentLog: ResourceReference & { deploymentUuid: string };
   RuntimeLog: ResourceReference;
+  Rollback: ResourceReference;
   About: undefined;
   Licences: undefined;
   InvalidLink: undefined;

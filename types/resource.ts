@@ -58,10 +58,14 @@ export const resourceRecordSchema = z.object({
   details: resourceDetailsSchema,
   /** The last condition that was confirmed. It lags `details` around a deployment. */
   condition: conditionSchema.nullable(),
+  /** Coolify's status is unreliable until then, after a deployment or a host outage. */
+  conditionHeldUntil: z.iso.datetime().nullable(),
   /** When the user last started, restarted or stopped the resource from this device. */
   userActionAt: z.iso.datetime().nullable(),
   /** The newest deployment that has an outcome. */
-  lastDeployment: deploymentSchema.nullable(),
+  lastDeployment: deploymentSchema
+    .pick({ id: true, uuid: true, status: true, startedAt: true, finishedAt: true })
+    .nullable(),
   /** The newest finished production deployment. */
   liveDeployment: deploymentSchema.pick({ id: true, uuid: true, commit: true }).nullable(),
   /** Durations of the newest finished production builds, oldest first. */

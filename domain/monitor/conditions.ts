@@ -1,0 +1,70 @@
+import { USER_ACTION_WINDOW_MS } from '@/constants/polling';
+import type { Monitor } from '@/types/monitor';
+import type { MonitorEvent, ResourceEventType } from '@/types/monitor-event';
+import type { Condition, ResourceDetails, ResourceRecord } from '@/types/resource';
+import { getAgeMs } from '@/utils/timestamp';
+
+/** Null for a state that says nothing yet, such as a container that is starting. */
+export function readCondition(details: ResourceDetails): Condition | null {
+  const { containerState, health, hasCrashed } = details;
+  if (hasCrashed) return 'crashed';
+  if (containerState === 'exited' || containerState === 'paused') return 'stopped';
+  if (containerState === 'starting' || containerState === 'unknown') return null;
+  return health === 'unknown' ? 'running' : health;
+}
+
+/** The new conditions, by resource uuid, leaving out those that Coolify may be misreporting. */
+export function findConditionChanges(monitor: Monitor, nowMs: number): Map<string, Condition> {
+  const deployingUuids = new Set(
+    monitor.activeDeployments.filter(({ isStalled }) => !isStalled).map(({ appUuid }) => appUuid),
+  );
+  const changes = new Map<string, Condition>();
+  for (const { details, condition, conditionHeldUntil } of Object.values(monitor.records)) {
+    const nextCondition = readCondition(details);
+    if (nextCondition === null || nextCondition === condition) continue;
+    const isHeld =
+      !details.isHostReachable ||
+      deployingUuids.has(details.uuid) ||
+      getAgeMs(conditionHeldUntil, nowMs) < 0;
+    if (!isHeld) changes.set(details.uuid, nextCondition);
+  }
+  return changes;
+}
+
+function getEventType(
+  { details, condition, userActionAt }: ResourceRecord,
+  nextCondition: Condition,
+  nowMs: number,
+): ResourceEventType | null {
+  if (condition === null) return null;
+  if (nextCondition === 'unhealthy') return 'becameUnhealthy';
+  if (nextCondition === 'crashed') return 'crashed';
+  const isUserAction = getAgeMs(userActionAt, nowMs) < USER_ACTION_WINDOW_MS;
+  if (nextCondition === 'stopped') return isUserAction ? null : 'stopped';
+  if (condition === 'unhealthy' || condition === 'crashed') return 'recovered';
+  // An app starts through a deployment, which has its own event.
+  const hasStarted = condition === 'stopped' && details.kind !== 'application';
+  return hasStarted && !isUserAction ? 'started' : null;
+}
+
+/**
+ * Confirms condition changes and records their events. An app's change is confirmed only once its
+ * history has been checked, since a deployment that no poll saw could explain it.
+ */
+export function applyConditionChanges(
+  monitor: Monitor,
+  checkedAppUuids: ReadonlySet<string>,
+  nowMs: number,
+): Monitor {
+  const records = { ...monitor.records };
+  const events: MonitorEvent[] = [];
+  for (const [resourceUuid, condition] of findConditionChanges(monitor, nowMs)) {
+    const record = records[resourceUuid];
+    if (!record) continue;
+    if (record.details.kind === 'application' && !checkedAppUuids.has(resourceUuid)) continue;
+    records[resourceUuid] = { ...record, condition };
+    const type = getEventType(record, condition, nowMs);
+    if (type) events.push({ id: `${type}.${resourceUuid}.${nowMs}`, type, resourceUuid });
+  }
+  return { ...monitor, records, pendingEvents: [...monitor.pendingEvents, ...events] };
+}

@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+
+import { MAX_RESPONSE_MEGABYTES } from '@/constants/limits';
+import type { ServerProblem } from '@/types/server-error';
+
+export interface ProblemText {
+  title: string;
+  /** The next step. */
+  message: string;
+}
+
+export function describeProblem(problem: ServerProblem, t: TFunction): ProblemText {
+  const { kind, ability, serverMessage } = problem;
+  const title = t(`problems.${kind}.title`);
+  if (kind === 'rejected' && serverMessage) return { title, message: serverMessage };
+  const values = { ability: ability ?? 'deploy', limit: MAX_RESPONSE_MEGABYTES };
+  return { title, message: t(`problems.${kind}.message`, values) };
+}
+
+/** True when the remedy is in the server editor, and trying again would not help. */
+export function needsServerEdit({ kind }: ServerProblem): boolean {
+  return [
+    'tokenRejected',
+    'tokenExceedsRole',
+    'tokenCannotRead',
+    'tokenMissing',
+    'missingAbility',
+    'insecureUrl',
+    'redirect',
+    'loginProxy',
+  ].includes(kind);
+}

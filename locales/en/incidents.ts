@@ -1,0 +1,25 @@
+export const incidents = {
+  title: 'Incidents',
+  tabWithCount: 'Incidents, {{count}} open',
+  openCount: '{{count}} open',
+  noneOpen: 'None open',
+  allServers: 'all servers',
+  earlier: 'Earlier',
+  failed: {
+    deploy: '{{name}} failed to deploy',
+    restart: '{{name}} failed to restart',
+    rollback: '{{name}} failed to roll back',
+  },
+  sinceFixed: 'Failed, since fixed',
+  failureCount: '{{count}} failures',
+  viewLog: 'View log',
+  redeploy: 'Redeploy',
+  dismiss: 'Dismiss',
+  fixedAfter: 'Fixed after {{duration}}',
+  fixed: 'Fixed',
+  dismissed: 'Dismissed',
+  empty: {
+    title: 'No open incidents',
+    message: 'When a deploy fails, it appears here with the line that caused it.',
+  },
+};
