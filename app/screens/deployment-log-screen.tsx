@@ -1,0 +1,3 @@
+export function DeploymentLogScreen(): null {
+  return null;
+}

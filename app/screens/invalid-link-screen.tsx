@@ -1,0 +1,3 @@
+export function InvalidLinkScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationPermissionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RollbackScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RuntimeLogScreen(): null {
+  return null;
+}

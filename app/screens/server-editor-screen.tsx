@@ -1,0 +1,3 @@
+export function ServerEditorScreen(): null {
+  return null;
+}

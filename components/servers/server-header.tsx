@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { HeaderBar } from '@/components/ui/screen-header';
+import type { Refresh } from '@/hooks/use-refresh';
+import type { Server } from '@/types/server';
+
+import { ServerSwitcher } from './server-switcher';
+
+type ServerHeaderProps = Refresh & {
+  server: Server;
+  /** More `IconButton`s. */
+  children?: ReactNode;
+};
+
+/** The header of the Overview and of Incidents. Its button refreshes without a gesture. */
+export function ServerHeader({
+  server,
+  isRefreshing,
+  refresh,
+  children,
+}: ServerHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <HeaderBar>
+      <ServerSwitcher server={server} />
+      <IconButton
+        icon="refresh"
+        label={t('common.refresh')}
+        isBusy={isRefreshing}
+        onPress={refresh}
+      />
+      {children}
+    </HeaderBar>
+  );
+}

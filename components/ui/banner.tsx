@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SIZES, SPACING, type Tone, TONES } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { AppText } from './app-text';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+
+export interface LabelledAction {
+  label: string;
+  onPress: () => void;
+  isLoading?: boolean;
+}
+
+type BannerProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: LabelledAction;
+};
+
+const ICON_SIZE = 18;
+
+/** A short banner has its action beside the title. One with a message has it below. */
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'warning',
+  action,
+}: BannerProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Icon name={icon} size={ICON_SIZE} color={foreground} />
+          <AppText variant="secondaryStrong" color={foreground} style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        {message !== undefined && (
+          <View style={styles.details}>
+            <AppText variant="secondary" color={foreground}>
+              {message}
+            </AppText>
+            {action && <Button variant="onTint" size="compact" style={styles.action} {...action} />}
+          </View>
+        )}
+      </View>
+      {action && message === undefined && (
+        <Button variant="text" size="compact" color={foreground} {...action} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.xxs,
+    borderRadius: RADII.button,
+  },
+  text: { flex: 1, gap: SPACING.xxs, padding: SPACING.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  details: { gap: SPACING.sm, paddingLeft: ICON_SIZE + SPACING.sm },
+  action: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+
+type ListRowProps = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> & {
+  title: string;
+  /** Text, which can contain nested `AppText`. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A control of its own, such as a star. It sits beside the pressable area, not inside it. */
+  accessory?: ReactNode;
+  hasChevron?: boolean;
+  titleVariant?: 'rowTitle' | 'rowLabel';
+  onPress?: () => void;
+};
+
+/** The row of every card list. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  accessory,
+  hasChevron = false,
+  titleVariant = 'rowLabel',
+  onPress,
+  ...pressableProps
+}: ListRowProps): ReactElement {
+  const colors = useColors();
+  const mainStyle = [styles.main, accessory !== undefined && styles.mainBesideAccessory];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant={titleVariant} numberOfLines={2}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={17} color="textTertiary" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, accessory !== undefined && styles.rowWithAccessory]}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={onPress}
+          style={({ pressed }) => [mainStyle, pressed && { backgroundColor: colors.surface }]}
+          {...pressableProps}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={mainStyle}>{content}</View>
+      )}
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowWithAccessory: { paddingRight: SPACING.xs },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: SPACING.rowInset,
+    paddingVertical: 10,
+  },
+  mainBesideAccessory: { paddingRight: 0 },
+  text: { flex: 1, gap: 1 },
+});

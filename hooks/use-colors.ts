@@ -1,0 +1,7 @@
+import { useColorScheme } from 'react-native';
+
+import { COLORS, type ThemeColors } from '@/constants/theme';
+
+export function useColors(): ThemeColors {
+  return useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+}

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+
+import { useServices } from './use-services';
+
+export interface Refresh {
+  isRefreshing: boolean;
+  refresh(): void;
+}
+
+/** A refresh that the user asked for. Automatic polls show no spinner. */
+export function useRefresh(serverIds: string[]): Refresh {
+  const { polling } = useServices();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  return {
+    isRefreshing,
+    refresh() {
+      if (isRefreshing) return;
+      setIsRefreshing(true);
+      void Promise.all(serverIds.map(polling.refreshServer)).finally(() => setIsRefreshing(false));
+    },
+  };
+}
