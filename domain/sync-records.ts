@@ -37,13 +37,18 @@ export function stampSyncRecord(
   return { ...content, updatedAtMs: Math.max(nowMs, previousMs + 1) };
 }
 
-/** In the order in which they were added. */
+/** In the order in which they were added, which is the same on every device. */
 export function readServers(records: SyncRecords): Server[] {
   return Object.values(records)
     .flatMap((record) =>
       record.type === 'server' && record.server ? [{ id: record.serverId, ...record.server }] : [],
     )
-    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+    .sort(
+      (first, second) =>
+        Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+        first.name.localeCompare(second.name) ||
+        first.id.localeCompare(second.id),
+    );
 }
 
 export function readDeletedServerIds(records: SyncRecords): string[] {

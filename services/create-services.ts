@@ -10,6 +10,7 @@ import { createLocaleService, type LocaleService } from './locale.service';
 import { createPollService, type PollService } from './poll.service';
 import { createPreferenceService, type PreferenceService } from './preference.service';
 import { createServerService, type ServerService } from './server.service';
+import { createSyncService, type SyncService } from './sync.service';
 
 export interface Services {
   adapters: Adapters;
@@ -21,6 +22,7 @@ export interface Services {
   servers: ServerService;
   preferences: PreferenceService;
   incidents: IncidentService;
+  sync: SyncService;
   /** Loads the stored state, once, and sends no request. A failed call can be repeated. */
   initialize(): Promise<void>;
   /** Starts what runs while the screens exist. Call it after `initialize`. */
@@ -38,6 +40,7 @@ export function createServices(adapters: Adapters): Services {
     adapters.lifecycle,
   );
   const servers = createServerService({ adapters, store, persistence, credentials, polling });
+  const sync = createSyncService(store, adapters);
   let initialization: Promise<void> | null = null;
 
   async function loadAndWatch(): Promise<void> {
@@ -45,6 +48,7 @@ export function createServices(adapters: Adapters): Services {
     locale.watchLanguage();
     polling.watchServers();
     servers.watchDeletions();
+    sync.watchChanges();
   }
 
   return {
@@ -55,6 +59,7 @@ export function createServices(adapters: Adapters): Services {
     connections,
     polling,
     servers,
+    sync,
     preferences: createPreferenceService(store),
     incidents: createIncidentService(store),
     initialize() {
