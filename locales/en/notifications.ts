@@ -1,1 +1,52 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  channel: { finished: 'Deploy finished', failed: 'Deploy failed', health: 'Health changed' },
+  permission: {
+    granted: 'Allowed',
+    denied: 'Notifications are not allowed',
+    undetermined: 'Notifications need your permission',
+    grant: 'Grant',
+    grantFailed: "Couldn't ask for permission",
+    grantFailedMessage: "Allow notifications for Pierlight in this device's settings.",
+  },
+  background: {
+    lastCheck: 'Last background check {{time}}',
+    neverChecked: 'No background check yet',
+    mayBeLate:
+      'While Pierlight is closed, the system decides when it checks, so alerts can be late.',
+    pollingOff: 'Automatic checks are off, so you are only notified when you refresh.',
+    whileOpen: 'You are notified while Pierlight is open.',
+  },
+  prompt: {
+    title: 'Know when it breaks',
+    message: 'Get an alert when a deploy fails or an app goes down. One tap opens the log.',
+    privacy: 'Alerts are created on this device. You can change them in Settings at any time.',
+    allow: 'Allow notifications',
+    skip: 'Skip',
+    exampleServer: 'Production',
+    exampleMessage: 'Add VAT ID to invoices',
+  },
+  finished: {
+    deploy: '{{name}} deployed',
+    restart: '{{name}} restarted',
+    rollback: '{{name}} rolled back',
+  },
+  previewName: '{{preview}} of {{name}}',
+  sinceFixed: 'Since fixed',
+  resource: {
+    becameUnhealthy: '{{name}} is unhealthy',
+    crashed: '{{name}} crashed',
+    stopped: '{{name}} has stopped',
+    recovered: '{{name}} has recovered',
+    started: '{{name}} is running again',
+  },
+  hostReachable: 'Host {{host}} is reachable again',
+  unnamedHostReachable: 'A host is reachable again',
+  tokenRefused: 'Pierlight has stopped watching {{server}}',
+  summary: {
+    finished: '{{count}} deploys finished',
+    failed: '{{count}} more deploys failed',
+    health: '{{count}} health changes',
+    more: '{{count}} more',
+  },
+};
