@@ -12,7 +12,7 @@ export const time: typeof english = {
     now: 'gerade eben',
     minutes: 'vor {{count}} Min.',
     hours: 'vor {{count}} Std.',
-    days_one: 'gestern',
+    days_one: 'vor {{count}} Tag',
     days_other: 'vor {{count}} Tagen',
     months_one: 'vor {{count}} Monat',
     months_other: 'vor {{count}} Monaten',

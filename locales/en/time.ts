@@ -10,7 +10,7 @@ export const time = {
     now: 'just now',
     minutes: '{{count}} min ago',
     hours: '{{count}} h ago',
-    days_one: 'yesterday',
+    days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
     months_one: '{{count}} month ago',
     months_other: '{{count}} months ago',
