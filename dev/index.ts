@@ -3,8 +3,8 @@ import { createServices } from '@/services/create-services';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-
 import { createFakeCoolify } from './fake-coolify/fake-coolify';
+import { NotificationBanner } from './notification-banner';
 import { createBrowserAdapters } from './stand-ins/browser-adapters';
 
 const fakeCoolify = createFakeCoolify();
@@ -15,4 +15,5 @@ const services = createServices(adapters);
 // For the browser's console and the browser tests.
 Object.assign(globalThis, { pierlight: { fakeCoolify, adapters, services } });
 
-registerRootComponent(() => createElement(AppRoot, { services }));
+const banner = createElement(NotificationBanner, { scheduler: adapters.notifications });
+registerRootComponent(() => createElement(AppRoot, { services }, banner));

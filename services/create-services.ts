@@ -3,12 +3,16 @@ import { createPersistence } from '@/store/persistence';
 import type { Adapters } from '@/types/adapters/adapters';
 import type { Unsubscribe } from '@/types/adapters/system';
 
+import { type BackgroundService, createBackgroundService } from './background.service';
 import { type ConnectionService, createConnectionService } from './connection.service';
 import { createCredentialsService, type CredentialsService } from './credentials.service';
 import { createIncidentService, type IncidentService } from './incident.service';
+import { createLinkService, type LinkService } from './link.service';
 import { createLocaleService, type LocaleService } from './locale.service';
+import { createNotificationService, type NotificationService } from './notification.service';
 import { createPollService, type PollService } from './poll.service';
 import { createPreferenceService, type PreferenceService } from './preference.service';
+import { createQuickActionService } from './quick-action.service';
 import { createServerService, type ServerService } from './server.service';
 import { createSyncService, type SyncService } from './sync.service';
 
@@ -23,6 +27,9 @@ export interface Services {
   preferences: PreferenceService;
   incidents: IncidentService;
   sync: SyncService;
+  notifications: NotificationService;
+  background: BackgroundService;
+  links: LinkService;
   /** Loads the stored state, once, and sends no request. A failed call can be repeated. */
   initialize(): Promise<void>;
   /** Starts what runs while the screens exist. Call it after `initialize`. */
@@ -35,13 +42,30 @@ export function createServices(adapters: Adapters): Services {
   const locale = createLocaleService(store, adapters);
   const credentials = createCredentialsService(adapters.secretStore);
   const connections = createConnectionService(store, adapters.fetch, credentials);
-  const polling = createPollService(
-    { store, connections, onCycleEnd: persistence.flush },
-    adapters.lifecycle,
-  );
+  const notifications = createNotificationService({ adapters, store, locale });
+  const polling = createPollService({ store, connections, onCycleEnd }, adapters.lifecycle);
   const servers = createServerService({ adapters, store, persistence, credentials, polling });
   const sync = createSyncService(store, adapters);
+  const links = createLinkService(adapters);
+  const quickActions = createQuickActionService({ adapters, store, locale });
+  const background = createBackgroundService({
+    adapters,
+    store,
+    persistence,
+    polling,
+    notifications,
+    initialize,
+    waitForSystemSurfaces,
+  });
   let initialization: Promise<void> | null = null;
+
+  /** Events are stored before they are delivered, so a crash repeats one and loses none. */
+  async function onCycleEnd(serverId: string): Promise<void> {
+    await persistence.flush();
+    await notifications.deliverPendingEvents(serverId);
+  }
+
+  async function waitForSystemSurfaces(): Promise<void> {}
 
   async function loadAndWatch(): Promise<void> {
     await persistence.load();
@@ -49,6 +73,26 @@ export function createServices(adapters: Adapters): Services {
     polling.watchServers();
     servers.watchDeletions();
     sync.watchChanges();
+    notifications.watchChannelNames();
+    quickActions.watchActions();
+    background.watchSchedule();
+  }
+
+  function initialize(): Promise<void> {
+    initialization ??= loadAndWatch().catch((error: unknown) => {
+      initialization = null;
+      throw error;
+    });
+    return initialization;
+  }
+
+  function start(): Unsubscribe {
+    const subscriptions = [
+      polling.startTimer(),
+      notifications.watchPermission(),
+      links.watchLinks(),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
   return {
@@ -60,15 +104,12 @@ export function createServices(adapters: Adapters): Services {
     polling,
     servers,
     sync,
+    notifications,
+    background,
+    links,
     preferences: createPreferenceService(store),
     incidents: createIncidentService(store),
-    initialize() {
-      initialization ??= loadAndWatch().catch((error: unknown) => {
-        initialization = null;
-        throw error;
-      });
-      return initialization;
-    },
-    start: polling.startTimer,
+    initialize,
+    start,
   };
 }
