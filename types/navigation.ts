@@ -22,7 +22,7 @@ export type RootStackParamList = {
   Rollback: ResourceReference;
   About: undefined;
   Licences: undefined;
-  InvalidLink: { reason: 'malformed' | 'unknownServer' };
+  InvalidLink: { serverId: string } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
