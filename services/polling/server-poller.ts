@@ -16,7 +16,7 @@ import { runPollCycle } from './run-poll-cycle';
 export interface PollerDependencies {
   store: AppStore;
   connections: ConnectionService;
-  /** Runs after each cycle, before the next one of that server can start. */
+  /** Runs after each cycle, also a skipped one, before the next one of that server can start. */
   onCycleEnd(serverId: string): Promise<void>;
 }
 
@@ -62,8 +62,9 @@ export function createServerPoller(
 
   async function runCycle(options: CycleOptions): Promise<void> {
     const hasRefusedToken = getMonitor().tokenRefusal !== null;
+    if (isClosed) return;
     // Coolify locks a token that is refused repeatedly, so only the user retries one.
-    if (isClosed || (hasRefusedToken && !options.isUserRequest)) return;
+    if (hasRefusedToken && !options.isUserRequest) return onCycleEnd(serverId);
     if (hasRefusedToken) connections.closeConnection(serverId);
 
     updatePollStatus(store, serverId, { isPolling: true });
