@@ -6,3 +6,6 @@ export const MAX_SUMMARY_LENGTH = 240;
 
 export const MAX_RESPONSE_MEGABYTES = 64;
 export const MAX_RESPONSE_BYTES = MAX_RESPONSE_MEGABYTES * 1024 * 1024;
+
+/** How many of an app's deployments its detail screen lists. */
+export const MAX_HISTORY_LENGTH = 20;
