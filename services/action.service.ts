@@ -1,0 +1,117 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isContainerAction } from '@/domain/available-actions';
+import { getResourceKey } from '@/domain/resource-key';
+import { updateMonitor } from '@/store/mutations';
+import { selectClockOffsetMs } from '@/store/selectors';
+import type { Action, ActionOutcome, ActionRun } from '@/types/action';
+import type { Resource, ResourceReference } from '@/types/resource';
+import { omitKey } from '@/utils/omit-key';
+import { toTimestamp } from '@/utils/timestamp';
+
+import { createDeploymentFollower } from './actions/deployment-follower';
+import { followContainers } from './actions/follow-containers';
+import { type ActionDependencies, createResourceWaiter } from './actions/resource-waiter';
+import { sendAction, type SentAction } from './actions/send-action';
+
+export interface ActionService {
+  /** By `getResourceKey`. An action is pending until the resource's state shows it. */
+  pendingActions: StoreApi<Record<string, Action>>;
+  /** Resolves once the server has answered. The caller has asked the user for confirmation. */
+  runAction(
+    resource: Pick<Resource, 'serverId' | 'uuid' | 'kind'>,
+    action: Action,
+  ): Promise<ActionRun>;
+}
+
+export function createActionService(dependencies: ActionDependencies): ActionService {
+  const { store, connections, polling } = dependencies;
+  const pendingActions = createStore<Record<string, Action>>(() => ({}));
+  const waitUntil = createResourceWaiter(dependencies);
+  const { followDeployment, unfollowDeployment } = createDeploymentFollower(
+    dependencies,
+    waitUntil,
+  );
+
+  function getPendingAction(reference: ResourceReference): Action | undefined {
+    return pendingActions.getState()[getResourceKey(reference)];
+  }
+
+  function clearPendingAction(reference: ResourceReference, action: Action): void {
+    if (getPendingAction(reference) !== action) return;
+    pendingActions.setState((actions) => omitKey(actions, getResourceKey(reference)), true);
+  }
+
+  function setUserActionAt(reference: ResourceReference, userActionAt: string | null): void {
+    const { serverId, resourceUuid } = reference;
+    updateMonitor(store, serverId, (monitor) => {
+      const record = monitor.records[resourceUuid];
+      if (!record) return monitor;
+      const records = { ...monitor.records, [resourceUuid]: { ...record, userActionAt } };
+      return { ...monitor, records };
+    });
+  }
+
+  /** Marks a start, restart or stop as the user's own first, since a poll can see it at once. */
+  async function sendAsUserAction(
+    reference: ResourceReference,
+    kind: Resource['kind'],
+    action: Action,
+  ): Promise<SentAction> {
+    const { serverId, resourceUuid } = reference;
+    const state = store.getState();
+    const previousAt = state.monitors[serverId]?.records[resourceUuid]?.userActionAt ?? null;
+    if (isContainerAction(action)) {
+      setUserActionAt(reference, toTimestamp(Date.now() + selectClockOffsetMs(state, serverId)));
+    }
+    const sent = await sendAction(
+      async () => (await connections.getConnection(serverId)).client,
+      { kind, uuid: resourceUuid },
+      action,
+    );
+    if (sent.result.type === 'refused') setUserActionAt(reference, previousAt);
+    return sent;
+  }
+
+  async function followAction(
+    reference: ResourceReference,
+    action: Action,
+    { result, deployment }: SentAction,
+  ): Promise<ActionOutcome | null> {
+    if (deployment) {
+      clearPendingAction(reference, action);
+      return followDeployment(reference, deployment);
+    }
+    if (result.type !== 'accepted') {
+      clearPendingAction(reference, action);
+    } else if (action.type === 'cancel') {
+      unfollowDeployment(action.deploymentUuid);
+    } else if (isContainerAction(action)) {
+      return followContainers({
+        reference,
+        actionType: action.type,
+        waitUntil,
+        onStatusChange: () => clearPendingAction(reference, action),
+        isSuperseded: () => getPendingAction(reference) !== undefined,
+      });
+    }
+    await polling.refreshResource(reference);
+    return null;
+  }
+
+  return {
+    pendingActions,
+    async runAction({ serverId, uuid: resourceUuid, kind }, action) {
+      const reference = { serverId, resourceUuid };
+      if (getPendingAction(reference)) {
+        return { result: { type: 'busy' }, outcome: Promise.resolve(null) };
+      }
+      pendingActions.setState({ [getResourceKey(reference)]: action });
+      const sending = sendAsUserAction(reference, kind, action);
+      const outcome = sending
+        .then((sent) => followAction(reference, action, sent))
+        .finally(() => clearPendingAction(reference, action));
+      return { result: (await sending).result, outcome };
+    },
+  };
+}

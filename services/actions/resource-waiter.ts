@@ -1,0 +1,69 @@
+import { RESERVED_REQUEST_COUNT } from '@/constants/polling';
+import { SECOND_MS } from '@/constants/time';
+import { toServerProblem } from '@/domain/server-problems';
+import type { AppStore } from '@/store/app-store';
+import { selectResource, selectServer } from '@/store/selectors';
+import type { Monitor } from '@/types/monitor';
+import type { Resource, ResourceReference } from '@/types/resource';
+import { delay } from '@/utils/delay';
+
+import type { ConnectionService } from '../connection.service';
+import type { PollService } from '../poll.service';
+
+const REFRESH_INTERVAL_MS = 4 * SECOND_MS;
+/** Above the reserve, so that following an action does not starve the regular history checks. */
+const MIN_REMAINING_REQUEST_COUNT = 2 * RESERVED_REQUEST_COUNT;
+
+export interface ActionDependencies {
+  store: AppStore;
+  connections: ConnectionService;
+  polling: PollService;
+}
+
+/** `removed` means that the resource or its server is no longer shown. */
+export type WaitResult = 'met' | 'timeout' | 'removed';
+
+/** Polls until `isMet` returns true or `timeoutMs` has passed, also while polling is off. */
+export type WaitUntil = (
+  reference: ResourceReference,
+  isMet: (resource: Resource, monitor: Monitor) => boolean,
+  timeoutMs: number,
+) => Promise<WaitResult>;
+
+export function createResourceWaiter({
+  store,
+  connections,
+  polling,
+}: ActionDependencies): WaitUntil {
+  const refreshesByServerId = new Map<string, Promise<void>>();
+
+  async function refreshAfterInterval(reference: ResourceReference): Promise<void> {
+    await delay(REFRESH_INTERVAL_MS);
+    const { client } = await connections.getConnection(reference.serverId);
+    const remainingCount = client.getResponseMetadata().remainingRequestCount ?? Infinity;
+    if (remainingCount >= MIN_REMAINING_REQUEST_COUNT) await polling.refreshResource(reference);
+  }
+
+  // A cycle reads every status and active deployment of a server, so all waiters share one.
+  async function waitForRefresh(reference: ResourceReference): Promise<void> {
+    const { serverId } = reference;
+    const refresh =
+      refreshesByServerId.get(serverId) ??
+      refreshAfterInterval(reference).finally(() => refreshesByServerId.delete(serverId));
+    refreshesByServerId.set(serverId, refresh);
+    await refresh.catch(toServerProblem);
+  }
+
+  return async (reference, isMet, timeoutMs) => {
+    const deadlineMs = Date.now() + timeoutMs;
+    while (true) {
+      const state = store.getState();
+      const resource = selectResource(state, reference);
+      const monitor = state.monitors[reference.serverId];
+      if (!resource || !monitor || !selectServer(state, reference.serverId)) return 'removed';
+      if (isMet(resource, monitor)) return 'met';
+      if (Date.now() >= deadlineMs) return 'timeout';
+      await waitForRefresh(reference);
+    }
+  };
+}
