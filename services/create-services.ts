@@ -3,9 +3,11 @@ import { createPersistence } from '@/store/persistence';
 import type { Adapters } from '@/types/adapters/adapters';
 import type { Unsubscribe } from '@/types/adapters/system';
 
+import { type ActionService, createActionService } from './action.service';
 import { type BackgroundService, createBackgroundService } from './background.service';
 import { type ConnectionService, createConnectionService } from './connection.service';
 import { createCredentialsService, type CredentialsService } from './credentials.service';
+import { createHistoryService, type HistoryService } from './history.service';
 import { createIncidentService, type IncidentService } from './incident.service';
 import { createLinkService, type LinkService } from './link.service';
 import { createLocaleService, type LocaleService } from './locale.service';
@@ -26,6 +28,8 @@ export interface Services {
   servers: ServerService;
   preferences: PreferenceService;
   incidents: IncidentService;
+  actions: ActionService;
+  history: HistoryService;
   sync: SyncService;
   notifications: NotificationService;
   background: BackgroundService;
@@ -45,6 +49,7 @@ export function createServices(adapters: Adapters): Services {
   const notifications = createNotificationService({ adapters, store, locale });
   const polling = createPollService({ store, connections, onCycleEnd }, adapters.lifecycle);
   const servers = createServerService({ adapters, store, persistence, credentials, polling });
+  const history = createHistoryService({ store, connections, polling });
   const sync = createSyncService(store, adapters);
   const links = createLinkService(adapters);
   const quickActions = createQuickActionService({ adapters, store, locale });
@@ -71,6 +76,7 @@ export function createServices(adapters: Adapters): Services {
     await persistence.load();
     locale.watchLanguage();
     polling.watchServers();
+    history.watchServers();
     servers.watchDeletions();
     sync.watchChanges();
     notifications.watchChannelNames();
@@ -103,6 +109,8 @@ export function createServices(adapters: Adapters): Services {
     connections,
     polling,
     servers,
+    history,
+    actions: createActionService({ store, connections, polling }),
     sync,
     notifications,
     background,
