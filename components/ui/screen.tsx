@@ -14,17 +14,19 @@ import { useColors } from '@/hooks/use-colors';
 
 type ScreenProps = {
   children: ReactNode;
+  /** False where typed text would be lost, since the banner's Exit closes every screen. */
+  hasDemoBanner?: boolean;
 };
 
 /** The frame of every screen: background, top and side insets, demo banner and keyboard. */
-export function Screen({ children }: ScreenProps): ReactElement {
+export function Screen({ children, hasDemoBanner = true }: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColors().background;
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-        <DemoBanner />
+        {hasDemoBanner && <DemoBanner />}
         {children}
       </View>
     </KeyboardAvoidingView>
