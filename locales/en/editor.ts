@@ -1,1 +1,112 @@
-export const editor = {};
+export const editor = {
+  name: 'Name',
+  namePlaceholder: 'Production',
+  address: 'Address',
+  addressPlaceholder: 'https://coolify.example.com',
+  token: 'API token',
+  tokenPlaceholder: 'Paste your token',
+  showToken: 'Show token',
+  hideToken: 'Hide token',
+  addressChanged: 'The saved token is never sent to a new address. Enter a token for this one.',
+  test: 'Test',
+  save: 'Save',
+  errors: {
+    nameRequired: 'Enter a name',
+    nameTooLong: 'Use at most {{maxNameLength}} characters',
+    addressRequired: 'Enter the address of your Coolify dashboard',
+    addressTooLong: 'This is too long to be an address',
+    missingScheme: 'Secure connection required',
+    insecureAddress: 'Secure connection required',
+    invalidAddress: "This isn't a valid address",
+    credentialsInAddress: 'Remove the user name and password from the address',
+    tokenRequired: 'Enter your API token',
+    tokenTooLong: 'This is too long to be a token',
+    invalidToken: 'A token has no spaces or accented letters. Copy it again',
+    headerNameRequired: 'Enter the name of the header',
+    invalidHeaderName: 'Use a short name of letters, digits and hyphens',
+    reservedHeaderName: 'Pierlight sets this header itself',
+    duplicateHeaderName: 'This header is already in the list',
+    headerValueRequired: 'Enter the value of the header',
+    headerValueTooLong: 'This is too long for a header',
+    invalidHeaderValue: 'Use one line without accented letters or emoji',
+  },
+  errorHints: {
+    missingScheme: 'Start the address with https://',
+    insecureAddress: 'Use https://, so that nobody on the way can read your token.',
+  },
+  result: {
+    testing: 'Connecting…',
+    connected: 'Connected (version {{version}})',
+    appCount_one: '{{count}} app',
+    appCount_other: '{{count}} apps',
+    readLogs: {
+      title: "This token can't read logs",
+      message: 'Create one that also has read:sensitive to see why a deploy failed.',
+    },
+    deploy: {
+      title: "This token can't deploy",
+      message: 'Create one that also has deploy to redeploy, cancel and roll back.',
+    },
+    restartAndStop: {
+      title: "This token can't restart or stop",
+      message: 'That takes deploy, or write on Coolify before 4.0.0-beta.464.',
+    },
+  },
+  pages: { tokens: 'Open API tokens', apiSettings: 'Open API settings' },
+  help: {
+    title: 'How do I get a token?',
+    enableApi: {
+      title: 'Turn on the API',
+      message: 'It is off by default. In Coolify, turn on API access under Settings › Advanced.',
+    },
+    createToken: {
+      title: 'Create a token',
+      message:
+        'Under Keys & Tokens › API Tokens, select Deploy first, then Read sensitive data and Read. Older versions clear the others when you select Deploy.',
+    },
+    chooseExpiry: {
+      title: 'Choose when it expires',
+      message: 'The default is 30 days. After that, Pierlight needs a new token.',
+    },
+    pasteToken: {
+      title: 'Paste it here',
+      message: 'Coolify shows it only once. Copy all of it, including the number before the |.',
+    },
+  },
+  headers: {
+    title: 'Extra headers',
+    none: 'None',
+    open: 'Open extra headers',
+    explanation:
+      'For an access proxy in front of Coolify. The values stay on this device and go only to this address.',
+    add: 'Add header',
+    addCloudflareAccess: 'Use Cloudflare Access',
+    heading: 'Header {{number}}',
+    name: 'Name of header {{number}}',
+    namePlaceholder: 'Name',
+    value: 'Value of header {{number}}',
+    valuePlaceholder: 'Value',
+    showValue: 'Show the value of header {{number}}',
+    hideValue: 'Hide the value of header {{number}}',
+    remove: 'Remove header {{number}}',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  delete: {
+    action: 'Delete server',
+    title: 'Delete {{name}}?',
+    message:
+      'Pierlight forgets its token, incidents and cached data, here and on devices that sync with this one. Nothing changes in Coolify.',
+    confirm: 'Delete',
+    done: '{{name}} deleted',
+  },
+  deleted: {
+    title: 'This server was deleted',
+    message: 'It may have been removed on another device. You can add it again under Servers.',
+    action: 'Go back',
+  },
+};
