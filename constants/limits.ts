@@ -9,3 +9,7 @@ export const MAX_RESPONSE_BYTES = MAX_RESPONSE_MEGABYTES * 1024 * 1024;
 
 /** How many of an app's deployments its detail screen lists. */
 export const MAX_HISTORY_LENGTH = 20;
+
+export const MAX_LOG_MATCH_COUNT = 100_000;
+/** The most characters of one log line that are drawn. Search, copy and export cover all of it. */
+export const MAX_LOG_ROW_LENGTH = 2_000;
