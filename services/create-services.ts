@@ -11,6 +11,7 @@ import { createHistoryService, type HistoryService } from './history.service';
 import { createIncidentService, type IncidentService } from './incident.service';
 import { createLinkService, type LinkService } from './link.service';
 import { createLocaleService, type LocaleService } from './locale.service';
+import { createLogService, type LogService } from './log.service';
 import { createNotificationService, type NotificationService } from './notification.service';
 import { createPollService, type PollService } from './poll.service';
 import { createPreferenceService, type PreferenceService } from './preference.service';
@@ -30,6 +31,7 @@ export interface Services {
   incidents: IncidentService;
   actions: ActionService;
   history: HistoryService;
+  logs: LogService;
   sync: SyncService;
   notifications: NotificationService;
   background: BackgroundService;
@@ -111,6 +113,7 @@ export function createServices(adapters: Adapters): Services {
     servers,
     history,
     actions: createActionService({ store, connections, polling }),
+    logs: createLogService({ connections, polling, lifecycle: adapters.lifecycle }),
     sync,
     notifications,
     background,

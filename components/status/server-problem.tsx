@@ -19,14 +19,14 @@ function isOffline({ kind }: ServerProblem): boolean {
   return kind === 'network' || kind === 'timeout';
 }
 
-function getProblemIcon(problem: ServerProblem): IconName {
+export function getProblemIcon(problem: ServerProblem): IconName {
   if (isOffline(problem)) return 'cloud-offline-outline';
   if (problem.kind === 'rateLimited') return 'hourglass-outline';
   return needsServerEdit(problem) ? 'key-outline' : 'warning-outline';
 }
 
 /** The server editor where that is the remedy, otherwise `retry`. */
-function useProblemAction(
+export function useProblemAction(
   serverId: string,
   problem: ServerProblem | null,
   retry: Omit<LabelledAction, 'label'>,

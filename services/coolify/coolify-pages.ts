@@ -4,7 +4,7 @@ import type { Resource } from '@/types/resource';
 export function buildResourcePageUrl(
   baseUrl: string,
   { kind, uuid, environment }: Pick<Resource, 'kind' | 'uuid' | 'environment'>,
-  page?: 'rollback',
+  ...pageSegments: string[]
 ): string {
   if (environment === null) return baseUrl;
   const segments = [
@@ -15,7 +15,7 @@ export function buildResourcePageUrl(
     kind,
     uuid,
   ];
-  if (page) segments.push(page);
+  segments.push(...pageSegments);
   return `${baseUrl}/${segments.map(encodeURIComponent).join('/')}`;
 }
 
