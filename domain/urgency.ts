@@ -1,9 +1,17 @@
+import type { Tone } from '@/constants/theme';
 import type { Resource, UrgencyGroup } from '@/types/resource';
 import { groupBy } from '@/utils/group-by';
 
 import { getResourceKey } from './resource-key';
 
 export const URGENCY_GROUPS: UrgencyGroup[] = ['deploying', 'failing', 'quiet'];
+
+/** Colour appears only where attention is needed. */
+export const GROUP_TONES: Record<UrgencyGroup, Tone> = {
+  deploying: 'accent',
+  failing: 'danger',
+  quiet: 'neutral',
+};
 
 export type UrgencyCounts = Record<UrgencyGroup, number>;
 

@@ -10,6 +10,7 @@ import { createCredentialsService, type CredentialsService } from './credentials
 import { createHistoryService, type HistoryService } from './history.service';
 import { createIncidentService, type IncidentService } from './incident.service';
 import { createLinkService, type LinkService } from './link.service';
+import { createLiveActivityService } from './live-activity.service';
 import { createLocaleService, type LocaleService } from './locale.service';
 import { createLogService, type LogService } from './log.service';
 import { createNotificationService, type NotificationService } from './notification.service';
@@ -18,6 +19,8 @@ import { createPreferenceService, type PreferenceService } from './preference.se
 import { createQuickActionService } from './quick-action.service';
 import { createServerService, type ServerService } from './server.service';
 import { createSyncService, type SyncService } from './sync.service';
+import { createVoiceService } from './voice.service';
+import { createWidgetService, type WidgetService } from './widget.service';
 
 export interface Services {
   adapters: Adapters;
@@ -36,6 +39,7 @@ export interface Services {
   notifications: NotificationService;
   background: BackgroundService;
   links: LinkService;
+  widget: WidgetService;
   /** Loads the stored state, once, and sends no request. A failed call can be repeated. */
   initialize(): Promise<void>;
   /** Starts what runs while the screens exist. Call it after `initialize`. */
@@ -55,6 +59,12 @@ export function createServices(adapters: Adapters): Services {
   const sync = createSyncService(store, adapters);
   const links = createLinkService(adapters);
   const quickActions = createQuickActionService({ adapters, store, locale });
+  const widget = createWidgetService({ adapters, store, locale });
+  const systemSurfaces = [
+    widget,
+    createLiveActivityService({ adapters, store, locale, connections }),
+    createVoiceService({ adapters, store, locale, links }),
+  ];
   const background = createBackgroundService({
     adapters,
     store,
@@ -72,7 +82,11 @@ export function createServices(adapters: Adapters): Services {
     await notifications.deliverPendingEvents(serverId);
   }
 
-  async function waitForSystemSurfaces(): Promise<void> {}
+  async function waitForSystemSurfaces(): Promise<void> {
+    await Promise.all(systemSurfaces.map((surface) => surface.waitUntilIdle()));
+    // A live activity that has just started is recorded in the device state.
+    await persistence.flush();
+  }
 
   async function loadAndWatch(): Promise<void> {
     await persistence.load();
@@ -84,6 +98,7 @@ export function createServices(adapters: Adapters): Services {
     notifications.watchChannelNames();
     quickActions.watchActions();
     background.watchSchedule();
+    systemSurfaces.forEach((surface) => surface.watchChanges());
   }
 
   function initialize(): Promise<void> {
@@ -118,6 +133,7 @@ export function createServices(adapters: Adapters): Services {
     notifications,
     background,
     links,
+    widget,
     preferences: createPreferenceService(store),
     incidents: createIncidentService(store),
     initialize,

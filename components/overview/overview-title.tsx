@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LargeTitle } from '@/components/ui/screen-header';
-import { isProductionDeployment } from '@/domain/deployments';
-import { describeCounts, getHeadline } from '@/domain/server-summary';
+import { countFailedPreviews, describeCounts, getHeadline } from '@/domain/server-summary';
 import { useResources } from '@/hooks/use-resources';
 import { useServerStatus } from '@/hooks/use-servers';
 import type { IncidentGroup } from '@/types/incident';
@@ -21,9 +20,7 @@ export function OverviewTitle({ serverId, cards }: OverviewTitleProps): ReactEle
   if (isLoading) return <LargeTitle title={t('overview.checking')} subtitle=" " />;
   if (!hasSnapshot || resources.length === 0) return <LargeTitle title={t('overview.tab')} />;
 
-  const failedPreviewCount = cards.filter(
-    ({ newest }) => newest.state === 'open' && !isProductionDeployment(newest.deployment),
-  ).length;
+  const failedPreviewCount = countFailedPreviews(cards);
   const summary = describeCounts(resources, t);
   return (
     <LargeTitle

@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
 import { type DisplayState, getDisplayState } from '@/domain/resource-text';
-import { getUrgencyGroup } from '@/domain/urgency';
-import type { Resource, ResourceKind, UrgencyGroup } from '@/types/resource';
+import { getUrgencyGroup, GROUP_TONES } from '@/domain/urgency';
+import type { Resource, ResourceKind } from '@/types/resource';
 
 export interface StateAppearance {
   state: DisplayState;
@@ -30,13 +30,6 @@ const STATE_ICONS: Record<Exclude<DisplayState, 'running'>, IconName> = {
   stopped: 'pause-outline',
   paused: 'pause-outline',
   unknown: 'help-outline',
-};
-
-/** Colour appears only where attention is needed. */
-const GROUP_TONES: Record<UrgencyGroup, Tone> = {
-  deploying: 'accent',
-  failing: 'danger',
-  quiet: 'neutral',
 };
 
 export function getStateAppearance(resource: Resource): StateAppearance {

@@ -2,6 +2,7 @@ import type { BackgroundScheduler, QuickActions } from './launcher';
 import type { Fetch } from './network';
 import type { NotificationScheduler } from './notifications';
 import type { KeyValueStore, SecretStore } from './storage';
+import type { LiveActivities, VoiceIntents, Widgets } from './surfaces';
 import type { SyncStore } from './sync';
 import type {
   AppLifecycle,
@@ -28,5 +29,8 @@ export interface Adapters {
   haptics?: Haptics;
   quickActions?: QuickActions;
   backgroundScheduler?: BackgroundScheduler;
+  widgets?: Widgets;
+  liveActivities?: LiveActivities;
+  voiceIntents?: VoiceIntents;
   loginItem?: LoginItem;
 }
