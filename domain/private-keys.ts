@@ -1,7 +1,13 @@
 import { REDACTED } from '@/constants/redaction';
-import type { LogEntryList } from '@/types/log';
+import type { LogEntry } from '@/types/log';
 
 import { stripEscapeSequences } from './escape-sequences';
+
+/** The part of a `LogEntryList` that redaction reads. */
+export interface OutputList {
+  length: number;
+  getEntry(index: number): Pick<LogEntry, 'output' | 'command'>;
+}
 
 const HEADER_START = '-----BEGIN';
 const FOOTER_START = '-----END';
@@ -50,7 +56,7 @@ export function redactPrivateKeys(text: string, startsInsideKey = false): string
 }
 
 /** Whether `output`, the stripped output of entry `index`, continues a key of an earlier entry. */
-export function continuesPrivateKey(entries: LogEntryList, index: number, output: string): boolean {
+export function continuesPrivateKey(entries: OutputList, index: number, output: string): boolean {
   if (index === 0 || !canHoldKeyBody(output)) return false;
 
   const precedingText = readPrecedingKeyText(entries, index);
@@ -64,7 +70,7 @@ export function continuesPrivateKey(entries: LogEntryList, index: number, output
 }
 
 /** Joins the entries before `index` that can belong to the same key. */
-function readPrecedingKeyText(entries: LogEntryList, index: number): string {
+function readPrecedingKeyText(entries: OutputList, index: number): string {
   const firstIndex = Math.max(0, index - MAX_KEY_ENTRY_COUNT);
   let text = '';
   let gapLength = 0;

@@ -1,21 +1,24 @@
 import { REDACTED } from '@/constants/redaction';
-import type { LogEntryList } from '@/types/log';
+import type { SlicedTask } from '@/utils/run-in-slices';
 
-import { stripEscapeSequences } from './escape-sequences';
-import { continuesPrivateKey, redactPrivateKeys } from './private-keys';
+import { stripEscapeSequences, stripEscapeSequencesInSteps } from './escape-sequences';
+import { continuesPrivateKey, type OutputList, redactPrivateKeys } from './private-keys';
+import { redactUrlCredentials, redactUrlCredentialsInSteps } from './url-credentials';
 
-type Redactor = (text: string) => string;
+export type Redactor = (text: string) => string;
+
+interface RedactedEntry {
+  index: number;
+  command: string | null;
+  /** Without escape sequences. */
+  output: string;
+  /** `output` without the secrets that lie wholly inside it. */
+  text: string;
+}
 
 /** A shorter header value, such as "1" or "true", occurs all over a log and protects nothing. */
 const MIN_SECRET_LENGTH = 6;
 const AUTHORIZATION_SCHEME = /^(?:Basic|Bearer) +/i;
-
-const SCHEME_SEPARATOR = '://';
-const URL_AFTER_SCHEME = /^[^\s"]+/;
-// The second form is a password with an unescaped "/", "?" or "#". Digits there are a port.
-const USER_INFO = /^(?!git@)(?:[^/?#]+|[^/:@]*:(?!\d+[/?#])[^@]+)@(?!sha256:)/;
-const SECRET_PARAMETER =
-  /([?&][\w-]{0,32}(?:token|password|secret|key|signature|credential)=)[^&#']+/gi;
 
 /** "-----BEGIN" in base64. */
 const ENCODED_KEY_START = 'LS0tLS1CRUdJTi';
@@ -33,6 +36,36 @@ const MAX_FRAGMENT_LENGTH = 4096;
  * marker, because regular expressions are slow on Hermes.
  */
 export function createRedactor(secrets: string[]): Redactor {
+  const redactValues = createValueRedactor(secrets);
+  return (text) => redactUrlCredentials(redactValues(text));
+}
+
+/**
+ * Returns the output of entry `index` without escape sequences and secrets. Entries can be read in
+ * any order: a key or a secret that crosses an entry boundary is found from the neighbours.
+ */
+export function readRedactedOutput(entries: OutputList, index: number, redact: Redactor): string {
+  const { output: rawOutput, command } = entries.getEntry(index);
+  const output = stripEscapeSequences(rawOutput);
+  const text = redact(redactKeyContinuation(entries, index, output));
+  return redactSplitSecrets(entries, { index, command, output, text }, redact);
+}
+
+/** Gives the result of `readRedactedOutput` for an entry that is too large for one slice. */
+export function* readRedactedOutputInSteps(
+  entries: OutputList,
+  index: number,
+  secrets: string[],
+): SlicedTask<string> {
+  const { output: rawOutput, command } = entries.getEntry(index);
+  const output = yield* stripEscapeSequencesInSteps(rawOutput);
+  const textWithoutKey = redactKeyContinuation(entries, index, output);
+  yield;
+  const text = yield* redactUrlCredentialsInSteps(createValueRedactor(secrets)(textWithoutKey));
+  return redactSplitSecrets(entries, { index, command, output, text }, createRedactor(secrets));
+}
+
+function createValueRedactor(secrets: string[]): Redactor {
   const secretForms = [...new Set(secrets.flatMap(listSecretForms))]
     .filter((form) => form.length >= MIN_SECRET_LENGTH)
     .sort((first, second) => second.length - first.length);
@@ -42,27 +75,25 @@ export function createRedactor(secrets: string[]): Redactor {
     for (const form of secretForms) {
       if (redactedText.includes(form)) redactedText = redactedText.split(form).join(REDACTED);
     }
-    return redactUrlCredentials(redactedText);
+    return redactedText;
   };
 }
 
-/**
- * Returns the output of entry `index` without escape sequences and secrets. Entries can be read in
- * any order: a key or a secret that crosses an entry boundary is found from the neighbours.
- */
-export function readRedactedOutput(entries: LogEntryList, index: number, redact: Redactor): string {
-  const { output: rawOutput, command } = entries.getEntry(index);
-  const output = stripEscapeSequences(rawOutput);
+function redactKeyContinuation(entries: OutputList, index: number, output: string): string {
+  return continuesPrivateKey(entries, index, output) ? redactPrivateKeys(output, true) : output;
+}
 
-  // Before 4.5.0 Coolify stores a command's output in chunks that can end in mid-line.
+/** Before 4.5.0 Coolify stores a command's output in chunks that can end in mid-line. */
+function redactSplitSecrets(entries: OutputList, entry: RedactedEntry, redact: Redactor): string {
+  const { index, command, output } = entry;
+
   function readNeighbour(neighbourIndex: number): string {
     if (neighbourIndex < 0 || neighbourIndex >= entries.length) return '';
     const neighbour = entries.getEntry(neighbourIndex);
     return neighbour.command === command ? neighbour.output : '';
   }
 
-  let text = continuesPrivateKey(entries, index, output) ? redactPrivateKeys(output, true) : output;
-  text = redact(text);
+  let { text } = entry;
   if (canContinueLine(output) && isSecretSplit(readNeighbour(index - 1), output, redact)) {
     text = REDACTED + text.slice(getFirstToken(text).length);
   }
@@ -92,21 +123,6 @@ function redactEncodedPayloads(text: string): string {
   return textWithoutKeys.includes(DECODE_COMMAND)
     ? textWithoutKeys.replace(DECODED_PAYLOAD, `$1${REDACTED}`)
     : textWithoutKeys;
-}
-
-function redactUrlCredentials(text: string): string {
-  if (!text.includes(SCHEME_SEPARATOR) || !(text.includes('@') || text.includes('='))) return text;
-  return text
-    .split(SCHEME_SEPARATOR)
-    .map((part, index) => (index === 0 ? part : part.replace(URL_AFTER_SCHEME, redactUrl)))
-    .join(SCHEME_SEPARATOR);
-}
-
-function redactUrl(urlAfterScheme: string): string {
-  const url = urlAfterScheme.includes('@')
-    ? urlAfterScheme.replace(USER_INFO, `${REDACTED}@`)
-    : urlAfterScheme;
-  return url.includes('=') ? url.replace(SECRET_PARAMETER, `$1${REDACTED}`) : url;
 }
 
 /** BuildKit starts every line with "#", so most entries need no further check. */

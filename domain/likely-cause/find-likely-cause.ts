@@ -1,7 +1,7 @@
 import type { LikelyCause, LogEntry, LogEntryList } from '@/types/log';
 import type { SlicedTask } from '@/utils/run-in-slices';
 
-import { stripEscapeSequences } from '../escape-sequences';
+import { stripEscapeSequencesInSteps } from '../escape-sequences';
 import { findStepCause } from './command-output';
 import { findFailureBlockCause, opensFailureBlock } from './failure-block';
 import { findHealthCheckCause, reportsUnhealthyContainer } from './health-check';
@@ -10,7 +10,7 @@ import { findLastIndex, readLines, type LogLine } from './log-lines';
 /** Picks the line of a failed deployment's log that says what to fix, or null if none does. */
 export function* findLikelyCause(entries: LogEntryList): SlicedTask<LikelyCause | null> {
   const line = yield* findCauseLine(entries);
-  return line && { ...line, text: stripEscapeSequences(line.text).trim() };
+  return line && { ...line, text: (yield* stripEscapeSequencesInSteps(line.text)).trim() };
 }
 
 function* findCauseLine(entries: LogEntryList): SlicedTask<LogLine | null> {
