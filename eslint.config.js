@@ -50,5 +50,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Phone work does not install the desktop app's packages.
+  { files: ['desktop/**'], settings: { 'import/core-modules': ['electron', 'electron-builder'] } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
 ]);
