@@ -24,7 +24,7 @@ export const notifications: typeof english = {
     whileOpen: 'Du erhältst Mitteilungen, solange Pierlight geöffnet ist.',
   },
   prompt: {
-    title: 'Erfahre, wenn etwas ausfällt',
+    title: 'Verpasse keinen Ausfall',
     message:
       'Pierlight meldet sich, wenn ein Deployment fehlschlägt oder eine App ausfällt. Ein Tippen öffnet das Log.',
     privacy:

@@ -18,7 +18,7 @@ export const notifications = {
     whileOpen: 'You are notified while Pierlight is open.',
   },
   prompt: {
-    title: 'Know when it breaks',
+    title: "Don't miss a failure",
     message: 'Get an alert when a deploy fails or an app goes down. One tap opens the log.',
     privacy: 'Alerts are created on this device. You can change them in Settings at any time.',
     allow: 'Allow notifications',
