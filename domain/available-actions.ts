@@ -39,3 +39,8 @@ export function getPrimaryActionType(resource: Resource): ResourceActionType {
   if (isStopped(resource)) return 'start';
   return resource.kind === 'application' ? 'redeploy' : 'restart';
 }
+
+/** With default options. A rollback is missing here, because it needs a commit. */
+export function createAction(type: Exclude<ResourceActionType, 'rollBack'>): Action {
+  return type === 'redeploy' ? { type, skipBuildCache: false } : { type };
+}

@@ -27,6 +27,8 @@ export interface ActionService {
 export function createActionService(dependencies: ActionDependencies): ActionService {
   const { store, connections, polling } = dependencies;
   const pendingActions = createStore<Record<string, Action>>(() => ({}));
+  /** The last accepted start, restart or stop of each resource, by `getResourceKey`. */
+  const latestContainerActions = new Map<string, Action>();
   const waitUntil = createResourceWaiter(dependencies);
   const { followDeployment, unfollowDeployment } = createDeploymentFollower(
     dependencies,
@@ -87,12 +89,13 @@ export function createActionService(dependencies: ActionDependencies): ActionSer
     } else if (action.type === 'cancel') {
       unfollowDeployment(action.deploymentUuid);
     } else if (isContainerAction(action)) {
+      latestContainerActions.set(getResourceKey(reference), action);
       return followContainers({
         reference,
         actionType: action.type,
         waitUntil,
         onStatusChange: () => clearPendingAction(reference, action),
-        isSuperseded: () => getPendingAction(reference) !== undefined,
+        isSuperseded: () => latestContainerActions.get(getResourceKey(reference)) !== action,
       });
     }
     await polling.refreshResource(reference);
@@ -101,8 +104,10 @@ export function createActionService(dependencies: ActionDependencies): ActionSer
 
   return {
     pendingActions,
-    async runAction({ serverId, uuid: resourceUuid, kind }, action) {
+    async runAction({ serverId, uuid: resourceUuid, kind }, requestedAction) {
       const reference = { serverId, resourceUuid };
+      // A copy, because its identity tells this run from a later run of an equal action.
+      const action = { ...requestedAction };
       if (getPendingAction(reference)) {
         return { result: { type: 'busy' }, outcome: Promise.resolve(null) };
       }

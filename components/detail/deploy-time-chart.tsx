@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { SectionLabel } from '@/components/ui/section-label';
+import { RADII, SPACING } from '@/constants/theme';
+import type { DeployTimes } from '@/domain/deploy-times';
+import { useColors } from '@/hooks/use-colors';
+import { formatDuration } from '@/utils/format-time';
+import { joinLabels } from '@/utils/join-labels';
+
+type DeployTimeChartProps = {
+  times: DeployTimes;
+  /** Rows that are still loading. Their slots stay empty, so the other bars do not move. */
+  unreadCount: number;
+};
+
+const CHART_HEIGHT = 54;
+const MIN_BAR_HEIGHT = 6;
+const MAX_BAR_WIDTH = 28;
+const OUTLINE_WIDTH = 1.5;
+
+/** A failure is red, and a cancelled deployment is an outline. */
+export function DeployTimeChart({ times, unreadCount }: DeployTimeChartProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bars, usualSeconds, failedCount } = times;
+  const total = bars.length;
+  const detail = joinLabels(
+    usualSeconds !== null && t('status.usually', { duration: formatDuration(usualSeconds) }),
+    failedCount > 0 && t('detail.chart.failedCount', { count: failedCount, total }),
+  );
+  const summary = t('detail.chart.summary', {
+    total,
+    shortest: formatDuration(times.shortestSeconds),
+    longest: formatDuration(times.longestSeconds),
+  });
+
+  return (
+    <>
+      <SectionLabel title={t('detail.chart.title')} detail={detail} />
+      <Card style={styles.card}>
+        <View accessible role="img" aria-label={`${summary} ${detail}`} style={styles.chart}>
+          {Array.from({ length: unreadCount }, (_, index) => (
+            <View key={index} style={[styles.bar, { backgroundColor: colors.surface }]} />
+          ))}
+          {bars.map(({ uuid, status, relativeHeight }) => (
+            <View
+              key={uuid}
+              style={[
+                styles.bar,
+                { height: relativeHeight * CHART_HEIGHT },
+                status === 'cancelled'
+                  ? { borderWidth: OUTLINE_WIDTH, borderColor: colors.neutralFill }
+                  : { backgroundColor: status === 'failed' ? colors.danger : colors.neutralFill },
+              ]}
+            />
+          ))}
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.rowInset },
+  chart: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    height: CHART_HEIGHT,
+  },
+  bar: { flex: 1, maxWidth: MAX_BAR_WIDTH, minHeight: MIN_BAR_HEIGHT, borderRadius: RADII.bar },
+});
