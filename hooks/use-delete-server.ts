@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { describeProblem } from '@/domain/problem-text';
 import { toServerProblem } from '@/domain/server-problems';
-import type { Server } from '@/types/server';
 
 import { useServices } from './use-services';
 import { useToast } from './use-toast';
 
 interface DeleteServer {
   isDeleting: boolean;
-  deleteServer: (server: Server) => Promise<void>;
+  deleteServer: (serverId: string) => Promise<void>;
 }
 
-/** Reports the result in a toast, and closes the screen after a deletion. */
+/** Closes the screen after a deletion, and reports a failure in a toast. */
 export function useDeleteServer(): DeleteServer {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,12 +26,11 @@ export function useDeleteServer(): DeleteServer {
     if (status === 'deleted') navigation.goBack();
   }, [status, navigation]);
 
-  async function deleteServer({ id, name }: Server): Promise<void> {
+  async function deleteServer(serverId: string): Promise<void> {
     setStatus('deleting');
     try {
-      await servers.deleteServer(id);
+      await servers.deleteServer(serverId);
       setStatus('deleted');
-      showToast({ kind: 'success', title: t('editor.delete.done', { name }) });
     } catch (error) {
       setStatus('idle');
       showToast({ kind: 'error', ...describeProblem(toServerProblem(error), t) });

@@ -16,7 +16,7 @@ type ConnectionFieldsProps = {
 
 export function ConnectionFields({ storedCredentials }: ConnectionFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = useFormContext<ServerFormValues>();
+  const { clearErrors, control, getValues, setValue } = useFormContext<ServerFormValues>();
   const [address, token] = useWatch({ control, name: ['address', 'token'] });
   const isTokenCleared =
     storedCredentials !== undefined && token === '' && !isStoredOrigin(address, storedCredentials);
@@ -24,6 +24,7 @@ export function ConnectionFields({ storedCredentials }: ConnectionFieldsProps): 
   function updateSecrets(nextAddress: string): void {
     if (!storedCredentials) return;
     const secrets = getSecretsForAddress(getValues(), nextAddress, storedCredentials);
+    clearErrors(['token', 'extraHeaders']);
     setValue('token', secrets.token);
     secrets.extraHeaders.forEach(({ value }, index) => {
       setValue(`extraHeaders.${index}.value`, value);

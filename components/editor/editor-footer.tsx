@@ -5,7 +5,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { screenStyles } from '@/components/ui/screen';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
 
 type EditorFooterProps = {
   isTesting: boolean;
@@ -17,8 +18,9 @@ type EditorFooterProps = {
 export function EditorFooter(props: EditorFooterProps): ReactElement {
   const { isTesting, isSaving, onTest, onSave } = props;
   const { t } = useTranslation();
+  const borderColor = useColors().border;
   return (
-    <SafeAreaView edges={['bottom']}>
+    <SafeAreaView edges={['bottom']} style={[styles.footer, { borderColor }]}>
       <View style={[screenStyles.column, styles.buttons]}>
         <Button
           variant="secondary"
@@ -39,6 +41,7 @@ export function EditorFooter(props: EditorFooterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  footer: { borderTopWidth: SIZES.border },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.md },
   test: { flexGrow: 1 },
   save: { flexGrow: 4 },

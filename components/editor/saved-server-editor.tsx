@@ -56,8 +56,9 @@ export function SavedServerEditor({ serverId }: SavedServerEditorProps): ReactEl
   const server = useAppState(({ savedServers }) => savedServers.find(({ id }) => id === serverId));
   const { isDeleting, deleteServer } = useDeleteServer();
 
-  if (server)
-    return <StoredCredentialsForm server={server} onDelete={() => deleteServer(server)} />;
+  if (server) {
+    return <StoredCredentialsForm server={server} onDelete={() => deleteServer(serverId)} />;
+  }
   if (isDeleting) return null;
   return (
     <ScreenScrollView>

@@ -12,7 +12,7 @@ type HeroFrameProps = {
   buttons: ReactNode;
 };
 
-const GRADIENT_STOPS = [0, 0.6] as const;
+const GRADIENT_STOPS = [0, 0.5] as const;
 
 /** Replaces `Screen`, whose plain background would cover the gradient behind the status bar. */
 export function HeroFrame({ children, buttons }: HeroFrameProps): ReactElement {

@@ -1,12 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SPACING } from '@/constants/theme';
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { useAppState } from '@/hooks/use-app-state';
 import { useServices } from '@/hooks/use-services';
@@ -33,15 +30,6 @@ export function PollingSection(): ReactElement {
         selectedValue={pollSeconds}
         onChange={(value) => preferences.setPreference('pollSeconds', value)}
       />
-      {pollSeconds === 0 && (
-        <AppText variant="secondary" color="textSecondary" style={styles.note}>
-          {t('settings.polling.offNote')}
-        </AppText>
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
-});

@@ -2,7 +2,7 @@ import type { editor as english } from '../en/editor';
 
 export const editor: typeof english = {
   name: 'Name',
-  namePlaceholder: 'Produktion',
+  namePlaceholder: 'z. B. Produktion',
   address: 'Adresse',
   addressPlaceholder: 'https://coolify.example.com',
   token: 'API-Token',
@@ -49,11 +49,12 @@ export const editor: typeof english = {
     },
     deploy: {
       title: 'Dieses Token darf nicht deployen',
-      message: 'Erstelle eines, das auch deploy hat, für Redeploy, Abbruch und Rollback.',
+      message: 'Erstelle für Redeploy, Abbruch und Rollback eines, das auch deploy hat.',
     },
     restartAndStop: {
       title: 'Dieses Token darf nicht neu starten oder stoppen',
-      message: 'Dafür braucht es deploy, vor Coolify 4.0.0-beta.464 write.',
+      message:
+        'Erstelle eines, das auch deploy hat. Coolify vor 4.0.0-beta.464 verlangt stattdessen write.',
     },
   },
   pages: { tokens: 'API-Tokens öffnen', apiSettings: 'API-Einstellungen öffnen' },
@@ -75,7 +76,7 @@ export const editor: typeof english = {
     },
     pasteToken: {
       title: 'Hier einfügen',
-      message: 'Coolify zeigt es nur einmal an. Kopiere es ganz, mitsamt der Zahl vor dem |.',
+      message: 'Coolify zeigt es nur einmal an. Kopiere es ganz, mitsamt der Zahl am Anfang.',
     },
   },
   headers: {
@@ -107,7 +108,6 @@ export const editor: typeof english = {
     message:
       'Pierlight entfernt Token, Vorfälle und zwischengespeicherte Daten, hier und auf synchronisierten Geräten. In Coolify ändert sich nichts.',
     confirm: 'Löschen',
-    done: '{{name}} gelöscht',
   },
   deleted: {
     title: 'Dieser Server wurde gelöscht',

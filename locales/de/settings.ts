@@ -7,7 +7,6 @@ export const settings: typeof english = {
     off: 'Aus',
     seconds: '{{seconds}} s',
     minutes: '{{minutes}} min',
-    offNote: 'Pierlight prüft nur, wenn du aktualisierst, und kann dich nicht von selbst warnen.',
   },
   general: 'Allgemein',
   language: 'Sprache',

@@ -1,6 +1,6 @@
 export const editor = {
   name: 'Name',
-  namePlaceholder: 'Production',
+  namePlaceholder: 'e.g. Production',
   address: 'Address',
   addressPlaceholder: 'https://coolify.example.com',
   token: 'API token',
@@ -32,7 +32,7 @@ export const editor = {
   },
   errorHints: {
     missingScheme: 'Start the address with https://',
-    insecureAddress: 'Use https://, so that nobody on the way can read your token.',
+    insecureAddress: 'Use https://, so that nobody can read your token.',
   },
   result: {
     testing: 'Connecting…',
@@ -45,11 +45,12 @@ export const editor = {
     },
     deploy: {
       title: "This token can't deploy",
-      message: 'Create one that also has deploy to redeploy, cancel and roll back.',
+      message: 'To redeploy, cancel and roll back, create one that also has deploy.',
     },
     restartAndStop: {
       title: "This token can't restart or stop",
-      message: 'That takes deploy, or write on Coolify before 4.0.0-beta.464.',
+      message:
+        'Create one that also has deploy. Coolify before 4.0.0-beta.464 asks for write instead.',
     },
   },
   pages: { tokens: 'Open API tokens', apiSettings: 'Open API settings' },
@@ -70,7 +71,7 @@ export const editor = {
     },
     pasteToken: {
       title: 'Paste it here',
-      message: 'Coolify shows it only once. Copy all of it, including the number before the |.',
+      message: 'Coolify shows it only once. Copy all of it, including the number at its start.',
     },
   },
   headers: {
@@ -102,7 +103,6 @@ export const editor = {
     message:
       'Pierlight forgets its token, incidents and cached data, here and on devices that sync with this one. Nothing changes in Coolify.',
     confirm: 'Delete',
-    done: '{{name}} deleted',
   },
   deleted: {
     title: 'This server was deleted',

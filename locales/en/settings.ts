@@ -5,7 +5,6 @@ export const settings = {
     off: 'Off',
     seconds: '{{seconds}} s',
     minutes: '{{minutes}} min',
-    offNote: 'Pierlight checks only when you refresh, so it cannot alert you on its own.',
   },
   general: 'General',
   language: 'Language',
