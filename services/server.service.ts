@@ -1,3 +1,4 @@
+import { getResourceKey } from '@/domain/resource-key';
 import { readDeletedServerIds } from '@/domain/sync-records';
 import type { AppStore } from '@/store/app-store';
 import { updateDeviceState, writeSyncRecord } from '@/store/mutations';
@@ -14,7 +15,7 @@ import type { PollService } from './poll.service';
 
 /** The methods that return a promise reject with a `ServerError`. */
 export interface ServerService {
-  /** Removes the tokens of deleted servers, wherever they were deleted. Call it once. */
+  /** Removes the tokens and muted resources of deleted servers, wherever they were deleted. Call it once. */
   watchDeletions(): void;
   testCredentials(credentials: Credentials): Promise<ConnectionReport>;
   /** Adds a server and selects it, or updates `serverId`. Leaves demo mode. Returns the id. */
@@ -53,14 +54,21 @@ export function createServerService(dependencies: ServerServiceDependencies): Se
     return serverId;
   }
 
+  function removeServerData(serverIds: string[]): void {
+    // A deletion that the keychain refuses is repeated at the next launch.
+    void Promise.allSettled(serverIds.map(credentials.deleteCredentials));
+    const keyPrefixes = serverIds.map((serverId) => getResourceKey({ serverId, resourceUuid: '' }));
+    const mutedResourceKeys = store
+      .getState()
+      .device.mutedResourceKeys.filter(
+        (key) => !keyPrefixes.some((prefix) => key.startsWith(prefix)),
+      );
+    updateDeviceState(store, { mutedResourceKeys });
+  }
+
   return {
     watchDeletions() {
-      watchState(
-        store,
-        ({ syncRecords }) => readDeletedServerIds(syncRecords),
-        // A deletion that the keychain refuses is repeated at the next launch.
-        (serverIds) => void Promise.allSettled(serverIds.map(credentials.deleteCredentials)),
-      );
+      watchState(store, ({ syncRecords }) => readDeletedServerIds(syncRecords), removeServerData);
     },
     testCredentials: (draftCredentials) => testConnection(adapters.fetch, draftCredentials),
     saveServer,

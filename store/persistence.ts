@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { z } from 'zod';
 
+import { getSyncRecordKey } from '@/domain/sync-records';
 import type { KeyValueStore } from '@/types/adapters/storage';
 import { deviceStateSchema } from '@/types/device-state';
 import { monitorSchema } from '@/types/monitor';
@@ -8,6 +9,7 @@ import { syncRecordSchema } from '@/types/sync-record';
 
 import type { AppState, AppStore } from './app-store';
 import { setMonitor, setSyncRecords, updateDeviceState } from './mutations';
+import { selectPollStatus } from './selectors';
 import { decodeStoredValue, encodeStoredValue } from './stored-format';
 import { watchState } from './watch-state';
 
@@ -34,11 +36,22 @@ function getStoredEntries(state: AppState): Map<string, unknown> {
   return entries;
 }
 
+/** A monitor can be a megabyte, so during a cycle only its incidents and events cause a write. */
+function selectWriteTriggers(state: AppState): unknown[] {
+  const monitorParts = Object.entries(state.monitors).flatMap(([serverId, monitor]): unknown[] =>
+    selectPollStatus(state, serverId).isPolling
+      ? [monitor.incidents, monitor.pendingEvents]
+      : [monitor],
+  );
+  return [state.device, state.syncRecords, ...monitorParts];
+}
+
 export function createPersistence(store: AppStore, keyValueStore: KeyValueStore): Persistence {
   const enqueueWrite = pLimit(1);
   /** What each key holds, compared by identity. A failed write is therefore tried again. */
   const writtenEntries = new Map<string, unknown>();
-  const newerFormatKeys = new Set<string>();
+  /** Values of a newer format, and values whose read failed but which may be intact. */
+  const protectedKeys = new Set<string>();
 
   async function readValue<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined> {
     const text = await keyValueStore.getItem(key).catch(() => null);
@@ -47,10 +60,10 @@ export function createPersistence(store: AppStore, keyValueStore: KeyValueStore)
       writtenEntries.set(key, decoded.data);
       return decoded.data;
     }
-    if (decoded.status === 'newer') newerFormatKeys.add(key);
-    else store.setState({ storageProblem: 'readFailed' });
-    // Corrupt text is removed by the next write. A value that could not be read may be intact.
-    if (decoded.status === 'invalid' && text !== null) writtenEntries.set(key, text);
+    if (decoded.status === 'invalid') store.setState({ storageProblem: 'readFailed' });
+    if (decoded.status === 'newer' || text === null) protectedKeys.add(key);
+    // Corrupt text is replaced or removed by the next write.
+    else writtenEntries.set(key, text);
     return undefined;
   }
 
@@ -83,7 +96,7 @@ export function createPersistence(store: AppStore, keyValueStore: KeyValueStore)
   async function writeChanges(): Promise<void> {
     const entries = getStoredEntries(store.getState());
     const changedKeys = [...new Set([...entries.keys(), ...writtenEntries.keys()])].filter(
-      (key) => entries.get(key) !== writtenEntries.get(key) && !newerFormatKeys.has(key),
+      (key) => entries.get(key) !== writtenEntries.get(key) && !protectedKeys.has(key),
     );
     const results = await Promise.allSettled(
       changedKeys.map((key) => writeEntry(key, entries.get(key))),
@@ -109,13 +122,13 @@ export function createPersistence(store: AppStore, keyValueStore: KeyValueStore)
     updateDeviceState(store, device ?? {});
     setSyncRecords(store, syncRecords);
     for (const [serverId, monitor] of Object.entries(monitors)) {
-      setMonitor(store, serverId, monitor);
+      // Without its server's record, the monitor would be removed as that of a deleted server.
+      const recordKey =
+        RECORD_PREFIX + getSyncRecordKey({ type: 'server', serverId, server: null });
+      if (protectedKeys.has(recordKey)) protectedKeys.add(MONITOR_PREFIX + serverId);
+      else setMonitor(store, serverId, monitor);
     }
-    watchState(
-      store,
-      (state) => [state.device, state.syncRecords, state.monitors],
-      () => void flush(),
-    );
+    watchState(store, selectWriteTriggers, () => void flush());
   }
 
   return { load, flush };
