@@ -6,6 +6,9 @@ export const ENVIRONMENT_LIST_INTERVAL_MS = 6 * HOUR_MS;
 export const MAX_CONCURRENT_REQUESTS = 4;
 export const MIN_HISTORY_CHECKS_PER_MINUTE = 30;
 export const MAX_HISTORY_CHECKS_PER_MINUTE = 80;
+/** With more hosts than this allows, each is read once a minute, which is Coolify's refresh rate. */
+export const MIN_HOST_CHECKS_PER_MINUTE = 6;
+export const MAX_PROJECT_READS_PER_MINUTE = 20;
 /** Coolify's rate limit is per user, so this many requests are left to their other clients. */
 export const RESERVED_REQUEST_COUNT = 40;
 

@@ -6,15 +6,18 @@ import { groupBy } from '@/utils/group-by';
 import { getAgeMs } from '@/utils/timestamp';
 
 import { isProductionDeployment } from './deployments';
+import { isLaterDeployment } from './monitor/deployment-order';
 
 const CLOSED_INCIDENT_RETENTION_MS = 30 * DAY_MS;
 const MAX_INCIDENT_COUNT = 200;
+/** With 1,000 apps, more would make the monitor larger than the 2 MB that Android can read. */
+const MAX_CARD_COUNT = 500;
 
 /** A restart reuses the old image, so it proves nothing about a failed build. */
 export function fixesFailure(success: Deployment, failure: Deployment): boolean {
   return (
     success.status === 'finished' &&
-    success.id > failure.id &&
+    isLaterDeployment(success, failure) &&
     success.appUuid === failure.appUuid &&
     success.pullRequestId === failure.pullRequestId &&
     success.hostId === failure.hostId &&
@@ -62,7 +65,7 @@ export function dismissIncidents(incidents: Incident[], incidentIds: string[]): 
   );
 }
 
-/** Bounds the stored list. The incident that a card shows is never dropped. */
+/** Bounds the stored list. The incidents that cards show are the last to be dropped. */
 export function pruneIncidents(incidents: Incident[], nowMs: number): Incident[] {
   const withCard = sortNewestFirst(incidents.filter((incident) => hasCard(incident, nowMs)));
   const closed = sortNewestFirst(incidents).filter(
@@ -70,7 +73,9 @@ export function pruneIncidents(incidents: Incident[], nowMs: number): Incident[]
       !hasCard(incident, nowMs) &&
       getAgeMs(incident.createdAt, nowMs) < CLOSED_INCIDENT_RETENTION_MS,
   );
-  const shown = groupIncidents(withCard).map(({ newest }) => newest);
+  const shown = groupIncidents(withCard)
+    .slice(0, MAX_CARD_COUNT)
+    .map(({ newest }) => newest);
   const byPriority = [...new Set([...shown, ...withCard, ...closed])];
   const retained = new Set(byPriority.slice(0, Math.max(MAX_INCIDENT_COUNT, shown.length)));
   return retained.size === incidents.length

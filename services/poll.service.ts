@@ -21,7 +21,7 @@ export interface PollService {
   refreshServer(serverId: string): Promise<void>;
   /** A light cycle that follows an action on one resource. */
   refreshResource(reference: ResourceReference): Promise<void>;
-  /** One automatic cycle for every server. It resolves soon after `deadline`, if one is given. */
+  /** One automatic cycle for every server. At `deadline` it stops waiting for responses. */
   pollAllServers(deadline?: Promise<void>): Promise<void>;
   /** Resolves once the cycles that are under way or waiting have ended. */
   waitUntilIdle(): Promise<void>;
@@ -63,14 +63,20 @@ export function createPollService(
 
   function pollIdleServers(intervalMs: number): void {
     for (const poller of pollers.values()) {
-      if (!poller.isBusy()) void poller.poll({ isUserRequest: false, budgetMs: intervalMs });
+      if (poller.countCycles() === 0)
+        void poller.poll({ isUserRequest: false, budgetMs: intervalMs });
     }
   }
 
   function pollUnlessOff(): void {
     const { preferences, device } = store.getState();
     // The demo has no stored snapshot to show, and costs no request.
-    if (preferences.pollSeconds > 0 || device.demoMode) void pollAllServers();
+    if (preferences.pollSeconds === 0 && !device.demoMode) return;
+    for (const poller of pollers.values()) {
+      // The cycle under way may be about to fail on the lost connection, so one more can wait.
+      if (poller.countCycles() <= 1)
+        void poller.poll({ isUserRequest: false, budgetMs: MINUTE_MS });
+    }
   }
 
   function startTimer(): Unsubscribe {

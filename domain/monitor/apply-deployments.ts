@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { RECENT_FAILURE_AGE_MS } from '@/constants/polling';
 import type { Deployment, DeploymentObservation } from '@/types/deployment';
 import type { Incident } from '@/types/incident';
@@ -9,6 +11,8 @@ import { isActiveDeployment, isProductionDeployment } from '../deployments';
 import { fixesFailure } from '../incidents';
 import { isTracked, trackDeployment, untrackDeployment } from './active-deployments';
 import { summarizeDeployment } from './deployment-summary';
+import { advanceCursor, type HistoryPosition, isAfterCursor } from './history-cursor';
+import { addPendingEvents } from './pending-events';
 
 /** What one poll read about one app. */
 export interface AppDeploymentUpdate {
@@ -17,17 +21,15 @@ export interface AppDeploymentUpdate {
   /** At most one per deployment, in any order. */
   observations: DeploymentObservation[];
   /** Set when the history was read back to the cursor. Only then does the cursor advance. */
-  history: { totalCount: number; maxDeploymentId: number } | null;
+  history: HistoryPosition | null;
 }
 
 /** True until the outcome of `deployment` has been recorded. */
 export function isUnreported(monitor: Monitor, deployment: Deployment): boolean {
-  if (isTracked(monitor, deployment.uuid)) return true;
-  const cursor = monitor.cursors[deployment.appUuid];
+  const reported = monitor.cursors[deployment.appUuid]?.reportedDeployments ?? [];
   return (
-    cursor !== undefined &&
-    deployment.id > cursor.maxDeploymentId &&
-    !cursor.reportedDeployments.some(({ uuid }) => uuid === deployment.uuid)
+    isTracked(monitor, deployment.uuid) ||
+    (isAfterCursor(monitor, deployment) && !reported.some(({ uuid }) => uuid === deployment.uuid))
   );
 }
 
@@ -93,26 +95,6 @@ function isOpenBaselineFailure(
   );
 }
 
-function advanceCursor(
-  { activeDeployments }: Monitor,
-  cursor: HistoryCursor,
-  { appUuid, history }: AppDeploymentUpdate,
-  outcomes: Deployment[],
-): HistoryCursor {
-  // It can move back: after Coolify's database is restored from a backup, ids are used again.
-  const maxDeploymentId = history?.maxDeploymentId ?? cursor.maxDeploymentId;
-  const activeIds = activeDeployments
-    .filter((deployment) => deployment.appUuid === appUuid)
-    .map(({ id }) => id);
-  const settledUpToId = Math.min(maxDeploymentId, ...activeIds);
-  return {
-    ...cursor,
-    maxDeploymentId,
-    deploymentCount: history?.totalCount ?? cursor.deploymentCount,
-    reportedDeployments: outcomes.filter(({ id }) => id > settledUpToId),
-  };
-}
-
 /** Records each deployment's own outcome exactly once, whichever request revealed it. */
 export function applyDeployments(
   monitor: Monitor,
@@ -151,17 +133,18 @@ export function applyDeployments(
       : untrackDeployment(tracking, observation.deployment.uuid);
   }
 
+  const nextCursor = advanceCursor(cursor, update.history, outcomes, tracking.activeDeployments);
+  const incidents = [
+    ...monitor.incidents.map((incident) => resolveIncident(incident, endedDeployments)),
+    ...newIncidents,
+  ];
   return {
-    ...tracking,
+    ...addPendingEvents(tracking, events),
     records: {
       ...monitor.records,
       [appUuid]: endedDeployments.reduce(summarizeDeployment, record),
     },
-    cursors: { ...monitor.cursors, [appUuid]: advanceCursor(tracking, cursor, update, outcomes) },
-    incidents: [
-      ...monitor.incidents.map((incident) => resolveIncident(incident, endedDeployments)),
-      ...newIncidents,
-    ],
-    pendingEvents: [...monitor.pendingEvents, ...events],
+    cursors: { ...monitor.cursors, [appUuid]: nextCursor },
+    incidents: isEqual(incidents, monitor.incidents) ? monitor.incidents : incidents,
   };
 }

@@ -6,6 +6,7 @@ import type { ResourceDetails, ResourceRecord } from '@/types/resource';
 import { toTimestamp } from '@/utils/timestamp';
 
 import { readCondition } from './conditions';
+import { addPendingEvents } from './pending-events';
 
 /** Covers the time that the previous list was in transit, and Coolify's whole-second timestamps. */
 const LIST_TIME_MARGIN_MS = MINUTE_MS;
@@ -22,9 +23,12 @@ function updateRecord(
   nowMs: number,
 ): ResourceRecord {
   if (!previous) {
+    // An app's first `unhealthy` can be the false one of a deployment, so it must be confirmed.
+    const isReliable =
+      details.isHostReachable && (details.kind !== 'application' || details.health !== 'unhealthy');
     return {
       details,
-      condition: details.isHostReachable ? readCondition(details) : null,
+      condition: isReliable ? readCondition(details) : null,
       conditionHeldUntil: null,
       userActionAt: null,
       lastDeployment: null,
@@ -92,11 +96,10 @@ export function applyResourceList(
   );
   const incidents = monitor.incidents.filter(({ deployment }) => deployment.appUuid in records);
   return {
-    ...monitor,
+    ...addPendingEvents(monitor, findHostEvents(monitor, resources, nowMs)),
     records,
     cursors,
     incidents: incidents.length === monitor.incidents.length ? monitor.incidents : incidents,
     activeDeployments: monitor.activeDeployments.filter(({ appUuid }) => appUuid in records),
-    pendingEvents: [...monitor.pendingEvents, ...findHostEvents(monitor, resources, nowMs)],
   };
 }

@@ -4,6 +4,8 @@ import type { MonitorEvent, ResourceEventType } from '@/types/monitor-event';
 import type { Condition, ResourceDetails, ResourceRecord } from '@/types/resource';
 import { getAgeMs } from '@/utils/timestamp';
 
+import { addPendingEvents } from './pending-events';
+
 /** Null for a state that says nothing yet, such as a container that is starting. */
 export function readCondition(details: ResourceDetails): Condition | null {
   const { containerState, health, hasCrashed } = details;
@@ -47,24 +49,20 @@ function getEventType(
   return hasStarted && !isUserAction ? 'started' : null;
 }
 
-/**
- * Confirms condition changes and records their events. An app's change is confirmed only once its
- * history has been checked, since a deployment that no poll saw could explain it.
- */
+/** Confirms the condition changes that `canConfirm` accepts, and records their events. */
 export function applyConditionChanges(
   monitor: Monitor,
-  checkedAppUuids: ReadonlySet<string>,
+  canConfirm: (details: ResourceDetails) => boolean,
   nowMs: number,
 ): Monitor {
   const records = { ...monitor.records };
   const events: MonitorEvent[] = [];
   for (const [resourceUuid, condition] of findConditionChanges(monitor, nowMs)) {
     const record = records[resourceUuid];
-    if (!record) continue;
-    if (record.details.kind === 'application' && !checkedAppUuids.has(resourceUuid)) continue;
+    if (!record || !canConfirm(record.details)) continue;
     records[resourceUuid] = { ...record, condition };
     const type = getEventType(record, condition, nowMs);
     if (type) events.push({ id: `${type}.${resourceUuid}.${nowMs}`, type, resourceUuid });
   }
-  return { ...monitor, records, pendingEvents: [...monitor.pendingEvents, ...events] };
+  return { ...addPendingEvents(monitor, events), records };
 }

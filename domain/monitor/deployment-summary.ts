@@ -4,6 +4,7 @@ import type { ResourceRecord } from '@/types/resource';
 import { getAgeMs, toTimestamp } from '@/utils/timestamp';
 
 import { getDurationSeconds, isFullBuildSuccess, isProductionSuccess } from '../deployments';
+import { isLaterDeployment } from './deployment-order';
 
 const MAX_RECENT_DURATION_COUNT = 5;
 
@@ -14,10 +15,9 @@ export function summarizeDeployment(
 ): ResourceRecord {
   const { id, uuid, status, commit, startedAt, finishedAt } = deployment;
   const summary = { ...record };
-  if (id > (record.lastDeployment?.id ?? 0)) {
-    summary.lastDeployment = { id, uuid, status, startedAt, finishedAt };
-  }
-  if (isProductionSuccess(deployment) && id > (record.liveDeployment?.id ?? 0)) {
+  const isNewest = isLaterDeployment(deployment, record.lastDeployment);
+  if (isNewest) summary.lastDeployment = { id, uuid, status, startedAt, finishedAt };
+  if (isProductionSuccess(deployment) && (isNewest || id > (record.liveDeployment?.id ?? 0))) {
     summary.liveDeployment = { id, uuid, commit };
   }
   const endMs = Date.parse(finishedAt ?? startedAt);

@@ -24,7 +24,7 @@ export async function observeDeployment(
       return { ...observation, phase: await runInSlices(findDeploymentPhase(log.parseEntries())) };
     }
     if (deployment.status !== 'failed') return observation;
-    const failureAgeMs = getAgeMs(deployment.finishedAt, cycle.getServerTimeMs());
+    const failureAgeMs = getAgeMs(deployment.finishedAt, cycle.getStartTimeMs());
     const cause = await runInSlices(findLikelyCause(log.parseEntries()));
     return {
       ...observation,

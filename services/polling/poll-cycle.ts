@@ -31,10 +31,13 @@ export interface PollCycle {
   isInterrupted(): boolean;
   /** A refused token or the rate limit, after which no request can succeed. */
   getRefusal(): ServerProblem | null;
+  /** True once a request of this cycle has succeeded. */
+  hasReachedServer(): boolean;
   /** False when the rate limit is nearly used up, which postpones the requests that can wait. */
   hasSpareRequests(): boolean;
   getClockOffsetMs(): number;
-  getServerTimeMs(): number;
+  /** The server's time when the cycle began. Nothing that the cycle has read is older. */
+  getStartTimeMs(): number;
   getMonitor(): Monitor;
   /** Applies `update` to the current monitor, so a dismissal made during the cycle stands. */
   commit(update: (monitor: Monitor) => Monitor): void;
@@ -52,8 +55,10 @@ type CycleParameters = Pick<
 export function createPollCycle(parameters: CycleParameters): PollCycle {
   const { connection, isObsolete, ...shared } = parameters;
   const { client, secrets } = connection;
+  const deviceStartMs = Date.now();
   const limitConcurrency = pLimit(MAX_CONCURRENT_REQUESTS);
   let refusal: ServerProblem | null = null;
+  let hasReachedServer = false;
   let isPastDeadline = false;
   const deadline = shared.options.deadline?.then(() => {
     isPastDeadline = true;
@@ -73,9 +78,11 @@ export function createPollCycle(parameters: CycleParameters): PollCycle {
     if (isInterrupted()) throwInterruption();
     try {
       const response = send(client);
-      return await (deadline
+      const result = await (deadline
         ? Promise.race([response, deadline.then(throwInterruption)])
         : response);
+      hasReachedServer = true;
+      return result;
     } catch (error) {
       const problem = toServerProblem(error);
       if (isTokenRefusal(problem.kind) || problem.kind === 'rateLimited') refusal ??= problem;
@@ -93,9 +100,10 @@ export function createPollCycle(parameters: CycleParameters): PollCycle {
     request: (send) => limitConcurrency(() => sendRequest(send)),
     isInterrupted,
     getRefusal: () => refusal,
+    hasReachedServer: () => hasReachedServer,
     hasSpareRequests: () =>
       (client.getResponseMetadata().remainingRequestCount ?? Infinity) >= RESERVED_REQUEST_COUNT,
     getClockOffsetMs,
-    getServerTimeMs: () => Date.now() + getClockOffsetMs(),
+    getStartTimeMs: () => deviceStartMs + getClockOffsetMs(),
   };
 }

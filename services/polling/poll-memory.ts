@@ -1,37 +1,48 @@
+import type { Deployment, DeploymentObservation } from '@/types/deployment';
 import type { ResourceKind } from '@/types/resource';
-import type { Host } from '@/types/server-client';
+import type { Host, Project } from '@/types/server-client';
 
 import { createLogThrottle, type LogThrottle } from './log-throttle';
 
-export interface HostedResource {
-  host: Host;
-  rawStatus: string;
+/** A history read that has not reached its cursor yet. Both maps are by deployment uuid. */
+export interface HistoryProgress {
+  /** The first page's count: a row that is added while paging changes it for the next check. */
+  totalCount: number | null;
+  skip: number;
+  seen: Map<string, Deployment>;
+  observations: Map<string, DeploymentObservation>;
 }
 
 /** What one cycle of a server hands to the next. It only saves requests, so it is not stored. */
 export interface PollMemory {
-  /** Null until read, and for a token that may not list hosts. */
-  hosts: Host[] | null;
-  /** By resource uuid. Null when the cheap status route was not usable in the last cycle. */
-  hostedResources: Map<string, HostedResource> | null;
+  /** Empty until read, and for a token that may not list hosts. */
+  hosts: Host[];
+  /** Raw statuses by host uuid, then by resource uuid. The least recently read host is first. */
+  hostStatuses: Map<string, Map<string, string>>;
   /** The device time of the last read of all lists. */
   fullReadAtMs: number | null;
   /** Lists that are out of date and could not be read yet. */
   outdatedKinds: Set<ResourceKind>;
   /** Ids that were already looked up, so one that stays unknown is not looked up again. */
   searchedEnvironmentIds: Set<number | null>;
-  historyAttemptTimesMs: Map<string, number>;
+  unreadProjects: Project[];
+  /** By app uuid. */
+  historyAttemptedAt: Map<string, string>;
+  /** By app uuid. */
+  historyProgress: Map<string, HistoryProgress>;
   logThrottle: LogThrottle;
 }
 
 export function createPollMemory(): PollMemory {
   return {
-    hosts: null,
-    hostedResources: null,
+    hosts: [],
+    hostStatuses: new Map(),
     fullReadAtMs: null,
     outdatedKinds: new Set(),
     searchedEnvironmentIds: new Set(),
-    historyAttemptTimesMs: new Map(),
+    unreadProjects: [],
+    historyAttemptedAt: new Map(),
+    historyProgress: new Map(),
     logThrottle: createLogThrottle(),
   };
 }

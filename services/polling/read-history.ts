@@ -1,92 +1,98 @@
-import { isProductionSuccess } from '@/domain/deployments';
 import { isUnreported } from '@/domain/monitor/apply-deployments';
+import {
+  hasReachedCursor,
+  type HistoryPosition,
+  LIVE_COMMIT_SEARCH_DEPTH,
+} from '@/domain/monitor/history-cursor';
 import { hasErrorKind } from '@/domain/server-problems';
-import type { Deployment, DeploymentObservation } from '@/types/deployment';
+import type { DeploymentObservation } from '@/types/deployment';
 import type { HistoryCursor } from '@/types/monitor';
 import type { HistoryPage } from '@/types/server-client';
 
 import { observeDeployment } from './observe-deployment';
 import type { PollCycle } from './poll-cycle';
+import type { HistoryProgress } from './poll-memory';
 
 /** Rows carry whole logs, so pages stay small. */
 const MAX_PAGE_SIZE = 5;
 const FIRST_READ_PAGE_SIZE = 2;
-/** The first read looks this far back for the commit that is live. */
-const LIVE_COMMIT_SEARCH_DEPTH = 5;
 
-export interface HistoryRead {
-  totalCount: number;
-  maxDeploymentId: number;
+export interface HistoryRead extends HistoryPosition {
   observations: DeploymentObservation[];
 }
 
-function hasReachedCursor(cursor: HistoryCursor, totalCount: number, seen: Deployment[]): boolean {
-  if (cursor.deploymentCount === null) {
-    const watchedSinceMs = Date.parse(cursor.watchedSince);
-    return (
-      seen.some(({ startedAt }) => Date.parse(startedAt) <= watchedSinceMs) &&
-      (seen.some(isProductionSuccess) || seen.length >= LIVE_COMMIT_SEARCH_DEPTH)
-    );
-  }
-  const known = seen.filter(({ id }) => id <= cursor.maxDeploymentId);
-  const hasAllNewRows = seen.length - known.length >= totalCount - cursor.deploymentCount;
-  // Before Coolify 4.3 the rows of one second have no order, so a new row can follow a known one.
-  const hasPassedTiedRows = new Set(known.map(({ startedAt }) => startedAt)).size > 1;
-  const hasCursorRow = known.some(({ id }) => id === cursor.maxDeploymentId);
-  return (hasCursorRow && hasAllNewRows) || hasPassedTiedRows;
+/** Asks for the rows that are expected to be missing, and after those for full pages. */
+function getPageSize(cursor: HistoryCursor, currentCount: number | null, skip: number): number {
+  const expectedRowCounts =
+    cursor.deploymentCount === null || currentCount === null
+      ? [FIRST_READ_PAGE_SIZE, LIVE_COMMIT_SEARCH_DEPTH]
+      : // One more than the increase, so that the cursor's row is among them.
+        [Math.max(currentCount - cursor.deploymentCount, 0) + 1];
+  const rowCount = expectedRowCounts.find((count) => count > skip) ?? Infinity;
+  return Math.min(rowCount - skip, MAX_PAGE_SIZE);
 }
 
-/** One more than the increase, so that the page also shows the cursor's row. */
-function getPageSize({ deploymentCount }: HistoryCursor, totalCount: number | null): number {
-  if (deploymentCount === null || totalCount === null) return FIRST_READ_PAGE_SIZE;
-  return Math.min(Math.max(totalCount - deploymentCount, 0) + 1, MAX_PAGE_SIZE);
+async function recordPage(
+  cycle: PollCycle,
+  progress: HistoryProgress,
+  page: HistoryPage,
+): Promise<void> {
+  for (const row of page.rows) {
+    const { deployment, log } = row;
+    progress.seen.set(deployment.uuid, deployment);
+    cycle.memory.logThrottle.recordRead(deployment.uuid, log?.characterCount ?? 0);
+    if (isUnreported(cycle.getMonitor(), deployment)) {
+      progress.observations.set(deployment.uuid, await observeDeployment(cycle, row));
+    }
+  }
 }
 
 /**
  * Reads an app's history from the newest row back to its cursor. `currentCount` is null when no
- * count was requested, as for the first read.
+ * count was requested. Returns null when it pauses for the rate limit. After a pause or an error
+ * the next call continues the read, so a backlog of any length is finished in the end.
  */
 export async function readHistory(
   cycle: PollCycle,
   appUuid: string,
   cursor: HistoryCursor,
   currentCount: number | null,
-): Promise<HistoryRead> {
-  const seen = new Map<string, Deployment>();
-  const observations = new Map<string, DeploymentObservation>();
-  // The first page's count: a row that is added while paging changes the count for the next check.
-  let totalCount: number | null = null;
-  let skip = 0;
-  let take = getPageSize(cursor, currentCount);
-  let page: HistoryPage | null = null;
+): Promise<HistoryRead | null> {
+  const { historyProgress } = cycle.memory;
+  const progress: HistoryProgress = historyProgress.get(appUuid) ?? {
+    totalCount: null,
+    skip: 0,
+    seen: new Map(),
+    observations: new Map(),
+  };
+  let maxPageSize = MAX_PAGE_SIZE;
 
-  while (skip < (page?.totalCount ?? Infinity)) {
+  do {
+    const { skip } = progress;
+    const take = Math.min(getPageSize(cursor, currentCount, skip), maxPageSize);
+    let page: HistoryPage;
     try {
-      const range = { skip, take };
-      page = await cycle.request((client) => client.listDeployments(appUuid, range));
+      page = await cycle.request((client) => client.listDeployments(appUuid, { skip, take }));
     } catch (error) {
-      if (take > 1 && hasErrorKind(error, 'timeout', 'tooLarge')) take = 1;
+      if (take > 1 && hasErrorKind(error, 'timeout', 'tooLarge')) maxPageSize = 1;
       // A single row over the size limit can never be read, and must not block the others.
-      else if (hasErrorKind(error, 'tooLarge')) skip += 1;
+      else if (hasErrorKind(error, 'tooLarge')) progress.skip += 1;
       else throw error;
       continue;
     }
-    totalCount ??= page.totalCount;
-    skip += take;
-    for (const row of page.rows) {
-      const { deployment, log } = row;
-      seen.set(deployment.uuid, deployment);
-      cycle.memory.logThrottle.recordRead(deployment.uuid, log?.characterCount ?? 0);
-      if (isUnreported(cycle.getMonitor(), deployment)) {
-        observations.set(deployment.uuid, await observeDeployment(cycle, row));
-      }
-    }
-    if (hasReachedCursor(cursor, totalCount, [...seen.values()])) break;
-  }
+    await recordPage(cycle, progress, page);
+    progress.totalCount ??= page.totalCount;
+    progress.skip += take;
 
-  return {
-    totalCount: totalCount ?? 0,
-    maxDeploymentId: Math.max(0, ...[...seen.values()].map(({ id }) => id)),
-    observations: [...observations.values()],
-  };
+    const { totalCount } = progress;
+    const seen = [...progress.seen.values()];
+    const isAtEnd = progress.skip >= page.totalCount;
+    if (isAtEnd || hasReachedCursor(cycle.getMonitor(), cursor, totalCount, seen)) {
+      historyProgress.delete(appUuid);
+      const maxDeploymentId = Math.max(0, ...seen.map(({ id }) => id));
+      return { totalCount, maxDeploymentId, observations: [...progress.observations.values()] };
+    }
+    historyProgress.set(appUuid, progress);
+  } while (cycle.hasSpareRequests() || progress.totalCount === null);
+  return null;
 }

@@ -1,23 +1,28 @@
-import { MAX_RESPONSE_BYTES } from '@/constants/limits';
 import { trackDeployment } from '@/domain/monitor/active-deployments';
-import { hasErrorKind } from '@/domain/server-problems';
+import { toServerProblem } from '@/domain/server-problems';
+import type { ServerProblem } from '@/types/server-error';
 
 import { observeDeployment } from './observe-deployment';
 import type { PollCycle } from './poll-cycle';
 
 const ACTIVE_LIST_KEY = 'active-list';
 
-/**
- * Tracks the queued and running deployments, and returns their uuids. Returns null when the list
- * was not read because of its size; the history counts then reveal new deployments.
- */
-export async function refreshActiveDeployments(cycle: PollCycle): Promise<Set<string> | null> {
+interface ActiveListResult {
+  /** Null when the list was not read. The history counts then reveal new deployments. */
+  activeUuids: Set<string> | null;
+  problem: ServerProblem | null;
+}
+
+/** Tracks the queued and running deployments, unless their logs are too large to read now. */
+export async function refreshActiveDeployments(cycle: PollCycle): Promise<ActiveListResult> {
   const { logThrottle } = cycle.memory;
   const throttleKeys = [
     ACTIVE_LIST_KEY,
     ...cycle.getMonitor().activeDeployments.map(({ uuid }) => uuid),
   ];
-  if (!cycle.options.isUserRequest && throttleKeys.some(logThrottle.mustWait)) return null;
+  if (!cycle.options.isUserRequest && throttleKeys.some(logThrottle.mustWait)) {
+    return { activeUuids: null, problem: null };
+  }
 
   try {
     const rows = await cycle.request((client) => client.listActiveDeployments());
@@ -25,12 +30,12 @@ export async function refreshActiveDeployments(cycle: PollCycle): Promise<Set<st
     for (const row of rows) {
       logThrottle.recordRead(row.deployment.uuid, row.log?.characterCount ?? 0);
       const observation = await observeDeployment(cycle, row);
-      cycle.commit((monitor) => trackDeployment(monitor, observation, cycle.getServerTimeMs()));
+      cycle.commit((monitor) => trackDeployment(monitor, observation, cycle.getStartTimeMs()));
     }
-    return new Set(rows.map(({ deployment }) => deployment.uuid));
+    return { activeUuids: new Set(rows.map(({ deployment }) => deployment.uuid)), problem: null };
   } catch (error) {
-    if (!hasErrorKind(error, 'tooLarge')) throw error;
-    logThrottle.recordRead(ACTIVE_LIST_KEY, MAX_RESPONSE_BYTES);
-    return null;
+    const problem = toServerProblem(error);
+    if (!cycle.isInterrupted()) logThrottle.recordFailure(ACTIVE_LIST_KEY, problem.kind);
+    return { activeUuids: null, problem: problem.kind === 'tooLarge' ? null : problem };
   }
 }

@@ -1,4 +1,3 @@
-import { MAX_RESPONSE_BYTES } from '@/constants/limits';
 import { untrackDeployment } from '@/domain/monitor/active-deployments';
 import { applyDeployments } from '@/domain/monitor/apply-deployments';
 import { mayCleanupHideDeployments } from '@/domain/monitor/history-schedule';
@@ -19,6 +18,11 @@ export interface AppRefreshPlan {
   haveDeploymentsEnded: boolean;
 }
 
+type HistoryCheck =
+  | { status: 'checked'; history: HistoryRead | null }
+  | { status: 'postponed' }
+  | { status: 'failed'; problem: ServerProblem };
+
 /** Null when it cannot be read now. It then stays tracked, unless it can never be read. */
 async function readTrackedDeployment(
   cycle: PollCycle,
@@ -29,8 +33,7 @@ async function readTrackedDeployment(
     return await readDeployment(cycle, deploymentUuid);
   } catch (error) {
     const { kind } = toServerProblem(error);
-    if (kind === 'tooLarge')
-      cycle.memory.logThrottle.recordRead(deploymentUuid, MAX_RESPONSE_BYTES);
+    if (!cycle.isInterrupted()) cycle.memory.logThrottle.recordFailure(deploymentUuid, kind);
     if (kind === 'notFound' || (kind === 'tooLarge' && hasEnded)) {
       cycle.commit((monitor) => untrackDeployment(monitor, deploymentUuid));
     }
@@ -38,49 +41,64 @@ async function readTrackedDeployment(
   }
 }
 
-/** Null when the count shows that nothing is new, which costs a few bytes and no log. */
-async function checkHistory(cycle: PollCycle, appUuid: string): Promise<HistoryRead | null> {
+/** The count costs a few bytes and no log, so rows are read only when it may hide new ones. */
+async function readNewRows(cycle: PollCycle, appUuid: string): Promise<HistoryCheck> {
   const cursor = cycle.getMonitor().cursors[appUuid];
-  if (!cursor) return null;
-  if (cursor.deploymentCount === null) return readHistory(cycle, appUuid, cursor, null);
+  if (!cursor) return { status: 'postponed' };
 
-  const count = await cycle.request((client) => client.countDeployments(appUuid));
-  const mayHaveNewRows =
-    count !== cursor.deploymentCount ||
-    (count > 0 && mayCleanupHideDeployments(cursor, cycle.getServerTimeMs()));
-  return mayHaveNewRows ? readHistory(cycle, appUuid, cursor, count) : null;
+  let count: number | null = null;
+  if (cursor.deploymentCount !== null && !cycle.memory.historyProgress.has(appUuid)) {
+    count = await cycle.request((client) => client.countDeployments(appUuid));
+    const mayHaveNewRows =
+      count !== cursor.deploymentCount ||
+      (count > 0 && mayCleanupHideDeployments(cursor, cycle.getStartTimeMs()));
+    if (!mayHaveNewRows) return { status: 'checked', history: null };
+  }
+  const history = await readHistory(cycle, appUuid, cursor, count);
+  return history ? { status: 'checked', history } : { status: 'postponed' };
+}
+
+async function checkHistory(cycle: PollCycle, appUuid: string): Promise<HistoryCheck> {
+  try {
+    return await readNewRows(cycle, appUuid);
+  } catch (error) {
+    const isDeleted = hasErrorKind(error, 'notFound');
+    if (isDeleted) cycle.memory.outdatedKinds.add('application');
+    // Waiting would not help, so these neither block the app's health changes nor raise a banner.
+    if (isDeleted || hasErrorKind(error, 'forbidden', 'missingAbility'))
+      return { status: 'checked', history: null };
+    // An app that an interruption kept from being checked keeps its turn.
+    if (cycle.isInterrupted()) return { status: 'postponed' };
+    return { status: 'failed', problem: toServerProblem(error) };
+  }
 }
 
 /**
  * Reads one app's deployments and commits them together, so that a failure and the deployment
- * that has fixed it are seen at once. Returns the problem of a failed history check.
+ * that has fixed it are seen at once.
  */
 export async function refreshAppDeployments(
   cycle: PollCycle,
   { appUuid, deploymentUuids, checksHistory, haveDeploymentsEnded }: AppRefreshPlan,
-): Promise<ServerProblem | null> {
-  const observationsByUuid = new Map<string, DeploymentObservation>();
+): Promise<HistoryCheck> {
+  const tracked: DeploymentObservation[] = [];
   for (const uuid of deploymentUuids) {
     const observation = await readTrackedDeployment(cycle, uuid, haveDeploymentsEnded);
-    if (observation) observationsByUuid.set(uuid, observation);
+    if (observation) tracked.push(observation);
   }
 
-  let history: HistoryRead | null = null;
-  let problem: ServerProblem | null = null;
-  try {
-    if (checksHistory) history = await checkHistory(cycle, appUuid);
-  } catch (error) {
-    if (hasErrorKind(error, 'notFound')) cycle.memory.outdatedKinds.add('application');
-    problem = toServerProblem(error);
-  }
-  for (const observation of history?.observations ?? []) {
-    observationsByUuid.set(observation.deployment.uuid, observation);
-  }
+  const check: HistoryCheck = checksHistory
+    ? await checkHistory(cycle, appUuid)
+    : { status: 'postponed' };
+  const history = check.status === 'checked' ? check.history : null;
+  const observationsByUuid = new Map(
+    [...tracked, ...(history?.observations ?? [])].map((item) => [item.deployment.uuid, item]),
+  );
 
   if (history || observationsByUuid.size > 0) {
     const observations = [...observationsByUuid.values()];
     const update = { serverId: cycle.serverId, appUuid, observations, history };
-    cycle.commit((monitor) => applyDeployments(monitor, update, cycle.getServerTimeMs()));
+    cycle.commit((monitor) => applyDeployments(monitor, update, cycle.getStartTimeMs()));
   }
-  return problem;
+  return check;
 }

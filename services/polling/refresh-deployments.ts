@@ -1,39 +1,47 @@
 import pLimit from 'p-limit';
 
 import { MAX_CONCURRENT_REQUESTS } from '@/constants/polling';
-import { applyConditionChanges, findConditionChanges } from '@/domain/monitor/conditions';
-import { markHistoryChecked, selectAppsToCheck } from '@/domain/monitor/history-schedule';
-import type { ServerErrorKind, ServerProblem } from '@/types/server-error';
+import { findConditionChanges } from '@/domain/monitor/conditions';
+import { selectAppsToCheck } from '@/domain/monitor/history-schedule';
+import type { ServerProblem } from '@/types/server-error';
 import { groupBy } from '@/utils/group-by';
+import { toTimestamp } from '@/utils/timestamp';
 
 import type { PollCycle } from './poll-cycle';
 import { type AppRefreshPlan, refreshAppDeployments } from './refresh-app-deployments';
 
-/** These concern one app for good, so they neither block its health changes nor raise a banner. */
-const PERMANENT_PROBLEM_KINDS: ServerErrorKind[] = ['forbidden', 'missingAbility', 'notFound'];
+/** After this many the connection is probably lost, and each further check would time out too. */
+const MAX_FAILED_CHECK_COUNT = 4;
+
+interface DeploymentsResult {
+  /** The apps whose history is now known to hold nothing unreported. */
+  checkedUuids: Set<string>;
+  /** Set when every history check failed, since no deployment would then be seen. */
+  problem: ServerProblem | null;
+}
 
 function planAppRefreshes(cycle: PollCycle, activeUuids: Set<string> | null): AppRefreshPlan[] {
   const { memory, options } = cycle;
   const monitor = cycle.getMonitor();
-  const nowMs = cycle.getServerTimeMs();
+  const nowMs = cycle.getStartTimeMs();
   const unlistedByAppUuid = groupBy(
     monitor.activeDeployments.filter(({ uuid }) =>
       activeUuids ? !activeUuids.has(uuid) : !memory.logThrottle.mustWait(uuid),
     ),
     ({ appUuid }) => appUuid,
   );
-  const checkedUuids = new Set(
-    selectAppsToCheck(monitor, {
+  const checkedUuids = new Set([
+    ...(options.focusUuid === undefined ? [] : [options.focusUuid]),
+    ...selectAppsToCheck(monitor, {
       budgetMs: options.budgetMs,
       priorityUuids: new Set([
         ...(activeUuids ? unlistedByAppUuid.keys() : []),
         ...findConditionChanges(monitor, nowMs).keys(),
       ]),
-      attemptTimesMs: memory.historyAttemptTimesMs,
+      attemptedAtByUuid: memory.historyAttemptedAt,
       nowMs,
     }),
-  );
-  if (options.focusUuid !== undefined) checkedUuids.add(options.focusUuid);
+  ]);
 
   return [...new Set([...unlistedByAppUuid.keys(), ...checkedUuids])].map((appUuid) => ({
     appUuid,
@@ -43,40 +51,30 @@ function planAppRefreshes(cycle: PollCycle, activeUuids: Set<string> | null): Ap
   }));
 }
 
-/**
- * Finds outcomes and new deployments, app by app, and then confirms health changes. Returns a
- * problem when every history check failed, since no deployment would then be seen.
- */
+/** Finds outcomes and new deployments, app by app. */
 export async function refreshDeployments(
   cycle: PollCycle,
   activeUuids: Set<string> | null,
-): Promise<ServerProblem | null> {
-  const checkTimesMs = new Map<string, number>();
+): Promise<DeploymentsResult> {
+  const plans = planAppRefreshes(cycle, activeUuids);
+  const firstCheck = plans.find(({ checksHistory }) => checksHistory);
+  const checkedUuids = new Set<string>();
   const problems: ServerProblem[] = [];
 
   async function refreshApp(plan: AppRefreshPlan): Promise<void> {
-    const checksHistory = plan.checksHistory && cycle.hasSpareRequests();
-    const startMs = cycle.getServerTimeMs();
-    const problem = await refreshAppDeployments(cycle, { ...plan, checksHistory });
-    if (!checksHistory) return;
-    // An app that an interruption kept from being checked keeps its turn.
-    if (problem && cycle.isInterrupted()) return;
-    cycle.memory.historyAttemptTimesMs.set(plan.appUuid, startMs);
-    if (problem && !PERMANENT_PROBLEM_KINDS.includes(problem.kind)) problems.push(problem);
-    else checkTimesMs.set(plan.appUuid, startMs);
+    // One check is always made, or a rate limit below the reserve would hide every deployment.
+    const canCheck =
+      plan === firstCheck || (cycle.hasSpareRequests() && problems.length < MAX_FAILED_CHECK_COUNT);
+    const checksHistory = plan.checksHistory && canCheck;
+    const check = await refreshAppDeployments(cycle, { ...plan, checksHistory });
+    if (check.status === 'postponed') return;
+    cycle.memory.historyAttemptedAt.set(plan.appUuid, toTimestamp(cycle.getStartTimeMs()));
+    if (check.status === 'failed') problems.push(check.problem);
+    else checkedUuids.add(plan.appUuid);
   }
 
-  // Limiting whole apps lets each be finished and stored before the next one starts.
+  // Limiting whole apps lets each be finished and committed before the next one starts.
   const limitConcurrency = pLimit(MAX_CONCURRENT_REQUESTS);
-  const plans = planAppRefreshes(cycle, activeUuids);
   await Promise.all(plans.map((plan) => limitConcurrency(refreshApp, plan)));
-
-  cycle.commit((monitor) =>
-    applyConditionChanges(
-      markHistoryChecked(monitor, checkTimesMs),
-      new Set(checkTimesMs.keys()),
-      cycle.getServerTimeMs(),
-    ),
-  );
-  return checkTimesMs.size === 0 ? (problems[0] ?? null) : null;
+  return { checkedUuids, problem: checkedUuids.size === 0 ? (problems[0] ?? null) : null };
 }

@@ -1,4 +1,8 @@
-import { toServerProblem } from '@/domain/server-problems';
+import { pruneIncidents } from '@/domain/incidents';
+import { markStalledDeployments } from '@/domain/monitor/active-deployments';
+import { applyConditionChanges } from '@/domain/monitor/conditions';
+import { markHistoryChecked } from '@/domain/monitor/history-schedule';
+import type { ResourceDetails } from '@/types/resource';
 import type { ServerProblem } from '@/types/server-error';
 import { toTimestamp } from '@/utils/timestamp';
 
@@ -6,7 +10,7 @@ import type { PollCycle } from './poll-cycle';
 import { refreshActiveDeployments } from './refresh-active-deployments';
 import { refreshDeployments } from './refresh-deployments';
 import { refreshEnvironments } from './refresh-environments';
-import { refreshIncidents } from './refresh-incidents';
+import { refreshIncidentCauses } from './refresh-incident-causes';
 import { refreshResources } from './refresh-resources';
 
 /**
@@ -15,22 +19,29 @@ import { refreshResources } from './refresh-resources';
  */
 export async function runPollCycle(cycle: PollCycle): Promise<ServerProblem | null> {
   // Statuses come first: a deployment that explains a status has begun before that status is read.
-  const listProblem = await refreshResources(cycle).then(() => null, toServerProblem);
-  if (listProblem) return listProblem;
+  const resources = await refreshResources(cycle);
+  // A list that fails on a reachable server must not hide the deployments of the known apps.
+  if (resources.problem && !cycle.hasReachedServer()) return resources.problem;
+  const activeList = await refreshActiveDeployments(cycle);
+  const deployments = await refreshDeployments(cycle, activeList.activeUuids);
 
-  let activeUuids: Set<string> | null = null;
-  let activeListProblem: ServerProblem | null = null;
-  try {
-    activeUuids = await refreshActiveDeployments(cycle);
-  } catch (error) {
-    activeListProblem = toServerProblem(error);
+  /** A deployment that no poll saw could explain an app's change, so its history comes first. */
+  function canConfirmCondition({ kind, uuid }: ResourceDetails): boolean {
+    const isHistoryKnown = kind !== 'application' || deployments.checkedUuids.has(uuid);
+    return isHistoryKnown && resources.listedKinds.includes(kind);
   }
-  const historyProblem = await refreshDeployments(cycle, activeUuids);
-  await refreshIncidents(cycle);
-  // Project names are labels only, so their failure raises no banner.
-  await refreshEnvironments(cycle).catch(toServerProblem);
 
-  const clockOffsetMs = cycle.getClockOffsetMs();
-  cycle.commit((monitor) => ({ ...monitor, clockOffsetMs, fetchedAt: toTimestamp(Date.now()) }));
-  return cycle.getRefusal() ?? activeListProblem ?? historyProblem;
+  const nowMs = cycle.getStartTimeMs();
+  cycle.commit((monitor) => {
+    const checked = markHistoryChecked(monitor, deployments.checkedUuids, nowMs);
+    return {
+      ...applyConditionChanges(markStalledDeployments(checked, nowMs), canConfirmCondition, nowMs),
+      incidents: pruneIncidents(monitor.incidents, nowMs),
+      clockOffsetMs: cycle.getClockOffsetMs(),
+      fetchedAt: resources.problem ? monitor.fetchedAt : toTimestamp(Date.now()),
+    };
+  });
+  await refreshIncidentCauses(cycle);
+  await refreshEnvironments(cycle);
+  return cycle.getRefusal() ?? resources.problem ?? activeList.problem ?? deployments.problem;
 }

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { createMonitor } from '@/domain/monitor/create-monitor';
+import { addPendingEvents } from '@/domain/monitor/pending-events';
 import { isTokenRefusal, toServerProblem } from '@/domain/server-problems';
 import type { AppStore } from '@/store/app-store';
 import { setMonitor, updateMonitor, updatePollStatus } from '@/store/mutations';
@@ -24,7 +25,8 @@ export interface PollerDependencies {
 export interface ServerPoller {
   baseUrl: string;
   poll(options: CycleOptions): Promise<void>;
-  isBusy(): boolean;
+  /** The cycles that are under way or waiting. */
+  countCycles(): number;
   waitUntilIdle(): Promise<void>;
   /** A cycle that is under way sends and stores nothing more. */
   close(): void;
@@ -34,10 +36,8 @@ export interface ServerPoller {
 function applyTokenRefusal(monitor: Monitor, tokenRefusal: TokenRefusalKind | null): Monitor {
   if (tokenRefusal === monitor.tokenRefusal) return monitor;
   const hasStoppedWatching = monitor.tokenRefusal === null && monitor.fetchedAt !== null;
-  const pendingEvents = hasStoppedWatching
-    ? [...monitor.pendingEvents, { id: 'tokenRefused', type: 'tokenRefused' as const }]
-    : monitor.pendingEvents;
-  return { ...monitor, tokenRefusal, pendingEvents };
+  const event = { id: 'tokenRefused', type: 'tokenRefused' } as const;
+  return { ...addPendingEvents(monitor, hasStoppedWatching ? [event] : []), tokenRefusal };
 }
 
 export function createServerPoller(
@@ -60,6 +60,16 @@ export function createServerPoller(
     if (!isClosed) updatePollStatus(store, serverId, { isPolling: false, problem });
   }
 
+  function connectAndPoll(options: CycleOptions): Promise<ServerProblem | null> {
+    const shared = { serverId, options, memory, getMonitor, commit, isObsolete: () => isClosed };
+    return connections
+      .getConnection(serverId)
+      .then(
+        (connection) => runPollCycle(createPollCycle({ ...shared, connection })),
+        toServerProblem,
+      );
+  }
+
   async function runCycle(options: CycleOptions): Promise<void> {
     const hasRefusedToken = getMonitor().tokenRefusal !== null;
     if (isClosed) return;
@@ -68,15 +78,14 @@ export function createServerPoller(
     if (hasRefusedToken) connections.closeConnection(serverId);
 
     updatePollStatus(store, serverId, { isPolling: true });
-    const isObsolete = (): boolean => isClosed;
-    const problem = await connections.getConnection(serverId).then((connection) => {
-      const shared = { serverId, options, memory, getMonitor, commit };
-      return runPollCycle(createPollCycle({ ...shared, connection, isObsolete }));
-    }, toServerProblem);
-
-    const tokenRefusal = problem && isTokenRefusal(problem.kind) ? problem.kind : null;
-    commit((monitor) => applyTokenRefusal(monitor, tokenRefusal));
-    reportProblem(problem);
+    let problem: ServerProblem | null = null;
+    try {
+      problem = await connectAndPoll(options);
+      const tokenRefusal = problem && isTokenRefusal(problem.kind) ? problem.kind : null;
+      commit((monitor) => applyTokenRefusal(monitor, tokenRefusal));
+    } finally {
+      reportProblem(problem);
+    }
     await onCycleEnd(serverId);
   }
 
@@ -94,7 +103,7 @@ export function createServerPoller(
   return {
     baseUrl,
     poll: (options) => enqueueCycle(runCycle, options),
-    isBusy: () => enqueueCycle.activeCount + enqueueCycle.pendingCount > 0,
+    countCycles: () => enqueueCycle.activeCount + enqueueCycle.pendingCount,
     waitUntilIdle: () => enqueueCycle(() => undefined),
     close() {
       isClosed = true;

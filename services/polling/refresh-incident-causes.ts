@@ -1,5 +1,4 @@
 import { LOG_COMPLETION_DELAY_MS } from '@/constants/polling';
-import { pruneIncidents } from '@/domain/incidents';
 import { toServerProblem } from '@/domain/server-problems';
 import type { Incident } from '@/types/incident';
 import { getAgeMs } from '@/utils/timestamp';
@@ -20,26 +19,25 @@ async function readFinalCause(
   }
 }
 
-/** Reads the logs that were still incomplete when their failure was seen, and drops old incidents. */
-export async function refreshIncidents(cycle: PollCycle): Promise<void> {
-  const nowMs = cycle.getServerTimeMs();
+async function refreshCause(cycle: PollCycle, incident: Incident): Promise<void> {
+  const finalCause = await readFinalCause(cycle, incident);
+  if (!finalCause.isCauseFinal) return;
+  cycle.commit((monitor) => ({
+    ...monitor,
+    incidents: monitor.incidents.map((current) =>
+      current.id === incident.id ? { ...current, ...finalCause } : current,
+    ),
+  }));
+}
+
+/** Reads the logs that were still incomplete when their failure was seen. */
+export async function refreshIncidentCauses(cycle: PollCycle): Promise<void> {
+  const nowMs = cycle.getStartTimeMs();
   const incomplete = cycle
     .getMonitor()
     .incidents.filter(
       ({ isCauseFinal, deployment }) =>
         !isCauseFinal && getAgeMs(deployment.finishedAt, nowMs) >= LOG_COMPLETION_DELAY_MS,
     );
-  const causesById = new Map(
-    await Promise.all(
-      incomplete.map(
-        async (incident) => [incident.id, await readFinalCause(cycle, incident)] as const,
-      ),
-    ),
-  );
-  cycle.commit((monitor) => {
-    const incidents = monitor.incidents.map((incident) =>
-      causesById.has(incident.id) ? { ...incident, ...causesById.get(incident.id) } : incident,
-    );
-    return { ...monitor, incidents: pruneIncidents(incidents, nowMs) };
-  });
+  await Promise.all(incomplete.map((incident) => refreshCause(cycle, incident)));
 }
