@@ -91,9 +91,16 @@ export function createHttpClient(fetch: Fetch, credentials: Credentials): HttpCl
   let rateLimit: ServerProblem | null = null;
   let latestResponse: ReceivedResponse | null = null;
 
+  function isRateLimited(): boolean {
+    const nowMs = Date.now();
+    // A time before the latest response means that the device clock was set back.
+    const hasClockMovedBack = nowMs < (latestResponse?.receivedAtMs ?? 0);
+    return nowMs < (rateLimit?.retryAtMs ?? 0) && !hasClockMovedBack;
+  }
+
   function findKnownProblem(route: string): ServerProblem | undefined {
     if (!credentials.origin.startsWith('https://')) return { kind: 'insecureUrl' };
-    if (rateLimit?.retryAtMs !== undefined && Date.now() < rateLimit.retryAtMs) return rateLimit;
+    if (rateLimit && isRateLimited()) return rateLimit;
     return refusalsByRoute.get(route);
   }
 
@@ -109,6 +116,7 @@ export function createHttpClient(fetch: Fetch, credentials: Credentials): HttpCl
     const route = `${method} ${url}`;
     const knownProblem = findKnownProblem(route);
     if (knownProblem) throw new ServerError(knownProblem);
+    rateLimit = null;
 
     const { data: response } = await instance.request<ReceivedResponse>({
       method,
