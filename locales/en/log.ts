@@ -1,1 +1,82 @@
-export const log = {};
+export const log = {
+  runtimeTitle: 'Runtime log',
+  live: 'live',
+  outcome: { finished: 'Finished', failed: 'Failed', cancelled: 'Cancelled' },
+  duration: {
+    finished: 'in {{duration}}',
+    failed: 'after {{duration}}',
+    cancelled: 'after {{duration}}',
+  },
+  reconnecting: 'Reconnecting',
+  rateLimited: 'Paused: too many requests',
+  goToEnd: 'Go to end',
+  omitted_one: '{{count, number}} more character',
+  omitted_other: '{{count, number}} more characters',
+  cause: {
+    title: 'Likely cause',
+    line: 'Line {{number}}',
+    hint: 'Shows this line in the log',
+    noneTitle: 'The log states no cause',
+    noneMessage: 'The deployment may have been interrupted. Check its last lines, or redeploy.',
+  },
+  search: {
+    label: 'Search log',
+    noMatch: 'No matches',
+    position: 'Match {{position}} of {{total}}',
+    searching: 'Searching',
+    previous: 'Previous match',
+    next: 'Next match',
+  },
+  menu: {
+    title: 'Log options',
+    commands: 'Commands',
+    commandsHint: 'What Coolify ran for each step',
+    timestamps: 'Timestamps',
+    timestampsHint: 'When each line was written',
+    footnote: 'What you turn on here is also copied and exported.',
+    openApp: 'Show app',
+  },
+  openInCoolify: 'Open in Coolify',
+  copy: {
+    label: 'Copy log',
+    done: 'Log copied',
+    lineCount_one: '{{count, number}} line',
+    lineCount_other: '{{count, number}} lines',
+    lineDone: 'Line copied',
+    refusedTitle: "The clipboard didn't take it",
+    refusedMessage: 'It may be too large. Export the log as a file instead.',
+  },
+  export: {
+    label: 'Export log',
+    action: 'Export',
+    failedTitle: "Couldn't export the log",
+    failedMessage: 'Check that this device has free storage, then try again.',
+  },
+  empty: {
+    queued: {
+      title: 'Waiting in the queue',
+      message: 'Output appears here as soon as the deployment starts.',
+    },
+    waiting: { title: 'No output yet', message: 'New lines appear here as they are written.' },
+    ended: { title: 'No output', message: 'This deployment ended before it wrote anything.' },
+  },
+  noPermission: {
+    title: "This token can't read logs",
+    message:
+      'Create a token in Coolify that also has read:sensitive, and enter it for this server.',
+  },
+  notRunning: {
+    title: "The container isn't running",
+    message: 'Coolify has a runtime log only while it runs. Start the app to see its output.',
+    exitedTitle: 'The container has exited',
+    exitedMessage: 'These are the last lines that were read. The log continues if it starts again.',
+  },
+  notFound: {
+    title: 'Log not found',
+    message: 'It was deleted in Coolify, which also clears old deployments by itself.',
+  },
+  tooLarge: {
+    title: 'This log is too large',
+    message: 'It is over {{limit}} MB, more than Pierlight loads. Read it in Coolify instead.',
+  },
+};

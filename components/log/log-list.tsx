@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { type LogScroll, ROWS_PER_BLOCK } from '@/hooks/use-log-scroll';
+
+import { LogBlock, type LogBlockProps } from './log-block';
+
+type LogListProps = Omit<LogBlockProps, 'blockIndex' | 'target' | 'onTargetLayout'> & {
+  scroll: LogScroll;
+};
+
+export function LogList({
+  document,
+  options,
+  searchResult,
+  currentMatch,
+  causeRowIndex,
+  onCopyLine,
+  scroll: { listRef, listProps, target, onTargetLayout },
+}: LogListProps): ReactElement {
+  const blockCount = Math.ceil(document.rowCount / ROWS_PER_BLOCK);
+  const blockIndexes = useMemo(
+    () => Array.from({ length: blockCount }, (_, index) => index),
+    [blockCount],
+  );
+  const renderBlock = useCallback(
+    ({ item }: { item: number }) => (
+      <LogBlock
+        blockIndex={item}
+        document={document}
+        options={options}
+        searchResult={searchResult}
+        currentMatch={currentMatch}
+        causeRowIndex={causeRowIndex}
+        target={target}
+        onTargetLayout={onTargetLayout}
+        onCopyLine={onCopyLine}
+      />
+    ),
+    [
+      document,
+      options,
+      searchResult,
+      currentMatch,
+      causeRowIndex,
+      target,
+      onTargetLayout,
+      onCopyLine,
+    ],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="log-list"
+      data={blockIndexes}
+      keyExtractor={String}
+      renderItem={renderBlock}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.sm },
+});
