@@ -1,0 +1,2 @@
+export const REQUEST_CHANNEL = 'pierlight:request';
+export const EVENT_CHANNEL = 'pierlight:event';
