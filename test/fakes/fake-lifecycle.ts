@@ -1,18 +1,20 @@
 import { EventEmitter } from 'node:events';
 
+type Listener = (value: boolean) => void;
+
 export function createFakeLifecycle() {
   const events = new EventEmitter();
   let isInForeground = true;
 
-  function subscribe(eventName, listener) {
+  function subscribe(eventName: string, listener: Listener) {
     events.on(eventName, listener);
     return () => void events.off(eventName, listener);
   }
 
   return {
     isInForeground: () => isInForeground,
-    onForegroundChange: (listener) => subscribe('foreground', listener),
-    onReconnect: (listener) => subscribe('reconnect', listener),
+    onForegroundChange: (listener: Listener) => subscribe('foreground', listener),
+    onReconnect: (listener: Listener) => subscribe('reconnect', listener),
     setInForeground(value: boolean) {
       isInForeground = value;
       events.emit('foreground', value);
