@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { Adapters } from '@/types/adapters/adapters';
+import type { AppLifecycle } from '@/types/adapters/system';
 
 import { createAppLifecycle } from './app-lifecycle';
 import { createBackgroundScheduler } from './background-scheduler';
@@ -15,7 +16,31 @@ import { createLocalSyncStore } from './local-sync-store';
 import { createNotificationScheduler } from './notifications/notification-scheduler';
 import { createQuickActions } from './quick-actions';
 import { createSecretStore } from './secret-store';
+import { createAndroidLiveActivities } from './surfaces/android-live-activities';
+import { createAndroidWidgets } from './surfaces/android-widgets';
+import { createIosLiveActivities } from './surfaces/ios-live-activities';
+import { createIosVoiceIntents } from './surfaces/ios-voice-intents';
+import { createIosWidgets } from './surfaces/ios-widgets';
 import { createUrlHandler } from './url-handler';
+
+type PlatformAdapters = Pick<Adapters, 'syncStore' | 'widgets' | 'liveActivities' | 'voiceIntents'>;
+
+function createIosAdapters(lifecycle: AppLifecycle): PlatformAdapters {
+  return {
+    syncStore: createICloudSyncStore(),
+    widgets: createIosWidgets(),
+    liveActivities: createIosLiveActivities(lifecycle),
+    voiceIntents: createIosVoiceIntents(),
+  };
+}
+
+function createAndroidAdapters(): PlatformAdapters {
+  return {
+    syncStore: createLocalSyncStore(),
+    widgets: createAndroidWidgets(),
+    liveActivities: createAndroidLiveActivities(),
+  };
+}
 
 /** Call once, at the entry's module scope, so that a background launch handles events too. */
 export function createPhoneAdapters(): Adapters {
@@ -23,10 +48,10 @@ export function createPhoneAdapters(): Adapters {
   const lifecycle = createAppLifecycle();
 
   return {
+    ...(Platform.OS === 'ios' ? createIosAdapters(lifecycle) : createAndroidAdapters()),
     fetch: createFetch(),
     secretStore: createSecretStore(),
     keyValueStore,
-    syncStore: Platform.OS === 'ios' ? createICloudSyncStore() : createLocalSyncStore(),
     lifecycle,
     device: createDeviceInfo(),
     haptics: createHaptics(),

@@ -8,3 +8,6 @@ export const QUICK_ACTION_ICONS: Record<QuickAction['id'], string> = {
   incidents: 'quick_action_incidents',
   favourite: 'quick_action_favourite',
 };
+
+/** The name of the Home Screen widget's receiver class. */
+export const ANDROID_WIDGET_NAME = 'StatusWidget';
