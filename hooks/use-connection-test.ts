@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { serverFormSchema } from '@/domain/server-form';
@@ -18,6 +18,7 @@ interface ConnectionTest {
   /** Null until a test starts, and again after any field changes. */
   testState: ConnectionTestState | null;
   startTest: () => Promise<void>;
+  discardResult: () => void;
 }
 
 /** A server can be tested before it has a name. */
@@ -30,13 +31,15 @@ export function useConnectionTest({ getValues, subscribe, trigger }: ServerForm)
   /** Increases with each edit and each test, so that an outdated result can be recognised. */
   const revision = useRef(0);
 
-  useEffect(() => {
-    function discardResult(): void {
-      revision.current += 1;
-      setTestState(null);
-    }
-    return subscribe({ formState: { values: true }, callback: discardResult });
-  }, [subscribe]);
+  const discardResult = useCallback(() => {
+    revision.current += 1;
+    setTestState(null);
+  }, []);
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: discardResult }),
+    [discardResult, subscribe],
+  );
 
   async function requestResult(): Promise<ConnectionTestState> {
     const { address: origin, token, extraHeaders } = credentialFieldsSchema.parse(getValues());
@@ -60,5 +63,5 @@ export function useConnectionTest({ getValues, subscribe, trigger }: ServerForm)
     setTestState(result);
   }
 
-  return { testState, startTest };
+  return { testState, startTest, discardResult };
 }

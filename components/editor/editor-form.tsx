@@ -31,13 +31,17 @@ export function EditorForm({ server, storedCredentials, children }: EditorFormPr
   const { t } = useTranslation();
   const form = useServerForm(server, storedCredentials);
   const { isDirty, isSubmitting } = form.formState;
-  const { testState, startTest } = useConnectionTest(form);
+  const { testState, startTest, discardResult } = useConnectionTest(form);
   const { isSaved, saveProblem, saveDraft } = useSaveServer(server?.id);
   // The section never closes again, so no header can have an error out of sight.
   const [areHeadersOpen, setAreHeadersOpen] = useState(
     Boolean(storedCredentials?.extraHeaders.length),
   );
-  const openHeaders = (): void => setAreHeadersOpen(true);
+
+  function replaceResultWithHeaders(): void {
+    discardResult();
+    setAreHeadersOpen(true);
+  }
 
   return (
     <FormProvider {...form}>
@@ -51,9 +55,7 @@ export function EditorForm({ server, storedCredentials, children }: EditorFormPr
             <Banner icon="warning-outline" {...describeProblem(saveProblem, t)} />
           </ScrollTarget>
         )}
-        {testState && (
-          <TestResult state={testState} onOpenHeaders={areHeadersOpen ? undefined : openHeaders} />
-        )}
+        {testState && <TestResult state={testState} onOpenHeaders={replaceResultWithHeaders} />}
         {areHeadersOpen ? (
           <ExtraHeaders />
         ) : (
@@ -61,7 +63,7 @@ export function EditorForm({ server, storedCredentials, children }: EditorFormPr
             <DisclosureRow
               title={t('editor.headers.title')}
               value={t('editor.headers.none')}
-              onPress={openHeaders}
+              onPress={() => setAreHeadersOpen(true)}
             />
           </Card>
         )}

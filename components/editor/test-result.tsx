@@ -18,8 +18,7 @@ import { SetupPageButton } from './setup-page-button';
 
 type TestResultProps = {
   state: ConnectionTestState;
-  /** Absent while the extra headers are already shown. */
-  onOpenHeaders?: () => void;
+  onOpenHeaders: () => void;
 };
 
 /** The page of Coolify on which each problem is fixed. */
@@ -59,7 +58,7 @@ function ResultCard({ state, onOpenHeaders }: TestResultProps): ReactElement {
       <Card>
         <MessageRow marker={WARNING_ICON} {...describeProblem(state.problem, t)}>
           {page && <SetupPageButton page={page} />}
-          {state.problem.kind === 'loginProxy' && onOpenHeaders && (
+          {state.problem.kind === 'loginProxy' && (
             <Button
               variant="secondary"
               size="compact"

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: SIZES.touchTarget + SPACING.md,
+    minWidth: SIZES.touchTarget + SPACING.sm,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.tile,

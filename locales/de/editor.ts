@@ -106,7 +106,7 @@ export const editor: typeof english = {
     action: 'Server löschen',
     title: '{{name}} löschen?',
     message:
-      'Pierlight entfernt Token, Vorfälle und zwischengespeicherte Daten, hier und auf synchronisierten Geräten. In Coolify ändert sich nichts.',
+      'Pierlight entfernt Token, Vorfälle und Cache, hier und auf synchronisierten Geräten. In Coolify ändert sich nichts.',
     confirm: 'Löschen',
   },
   deleted: {
