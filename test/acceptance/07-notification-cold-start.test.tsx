@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeCoolify } from '@/dev/fake-coolify/fake-coolify';
-import { createServices } from '@/services/create-services';
 
 import { installFakeClock } from '../support/fake-clock';
 import { advanceTime, pressButton, renderApp } from '../support/render-app';
-import { addServer, createTestDevice } from '../support/test-device';
+import { addServer, createTestDevice, launchServices } from '../support/test-device';
 import {
   createFakeWithApps,
   getNotifications,
@@ -23,7 +22,8 @@ it('acceptance check 7: tapping a failure notification with the app closed opens
   await addServer(services, staging, { name: 'Staging' });
   runDeployment(production, 'storefront', 'failed', { logEntries: ['Output of the failed build'] });
   await jest.advanceTimersByTimeAsync(60_000);
-  await createServices(device.adapters).background.runBackgroundRefresh();
+  const { background } = await launchServices(device);
+  await background.runBackgroundRefresh();
   const [notification] = getNotifications(device);
 
   device.notifications.tap(notification);
