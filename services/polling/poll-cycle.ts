@@ -36,7 +36,7 @@ export interface PollCycle {
   /** False when the rate limit is nearly used up, which postpones the requests that can wait. */
   hasSpareRequests(): boolean;
   getClockOffsetMs(): number;
-  /** The server's time when the cycle began. Nothing that the cycle has read is older. */
+  /** The server's time at the cycle's first response, so that no data is taken as newer than it is. */
   getStartTimeMs(): number;
   getMonitor(): Monitor;
   /** Applies `update` to the current monitor, so a dismissal made during the cycle stands. */
@@ -55,10 +55,9 @@ type CycleParameters = Pick<
 export function createPollCycle(parameters: CycleParameters): PollCycle {
   const { connection, isObsolete, ...shared } = parameters;
   const { client, secrets } = connection;
-  const deviceStartMs = Date.now();
   const limitConcurrency = pLimit(MAX_CONCURRENT_REQUESTS);
   let refusal: ServerProblem | null = null;
-  let hasReachedServer = false;
+  let startTimeMs: number | null = null;
   let isPastDeadline = false;
   const deadline = shared.options.deadline?.then(() => {
     isPastDeadline = true;
@@ -81,7 +80,7 @@ export function createPollCycle(parameters: CycleParameters): PollCycle {
       const result = await (deadline
         ? Promise.race([response, deadline.then(throwInterruption)])
         : response);
-      hasReachedServer = true;
+      startTimeMs ??= getServerTimeMs();
       return result;
     } catch (error) {
       const problem = toServerProblem(error);
@@ -94,16 +93,20 @@ export function createPollCycle(parameters: CycleParameters): PollCycle {
     return client.getResponseMetadata().clockOffsetMs;
   }
 
+  function getServerTimeMs(): number {
+    return Date.now() + getClockOffsetMs();
+  }
+
   return {
     ...shared,
     secrets,
     request: (send) => limitConcurrency(() => sendRequest(send)),
     isInterrupted,
     getRefusal: () => refusal,
-    hasReachedServer: () => hasReachedServer,
+    hasReachedServer: () => startTimeMs !== null,
     hasSpareRequests: () =>
       (client.getResponseMetadata().remainingRequestCount ?? Infinity) >= RESERVED_REQUEST_COUNT,
     getClockOffsetMs,
-    getStartTimeMs: () => deviceStartMs + getClockOffsetMs(),
+    getStartTimeMs: () => startTimeMs ?? getServerTimeMs(),
   };
 }

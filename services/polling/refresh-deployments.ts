@@ -11,7 +11,7 @@ import type { PollCycle } from './poll-cycle';
 import { type AppRefreshPlan, refreshAppDeployments } from './refresh-app-deployments';
 
 /** After this many the connection is probably lost, and each further check would time out too. */
-const MAX_FAILED_CHECK_COUNT = 4;
+const MAX_TIMEOUT_COUNT = 4;
 
 interface DeploymentsResult {
   /** The apps whose history is now known to hold nothing unreported. */
@@ -62,9 +62,10 @@ export async function refreshDeployments(
   const problems: ServerProblem[] = [];
 
   async function refreshApp(plan: AppRefreshPlan): Promise<void> {
+    const timeoutCount = problems.filter(({ kind }) => kind === 'timeout').length;
     // One check is always made, or a rate limit below the reserve would hide every deployment.
     const canCheck =
-      plan === firstCheck || (cycle.hasSpareRequests() && problems.length < MAX_FAILED_CHECK_COUNT);
+      plan === firstCheck || (cycle.hasSpareRequests() && timeoutCount < MAX_TIMEOUT_COUNT);
     const checksHistory = plan.checksHistory && canCheck;
     const check = await refreshAppDeployments(cycle, { ...plan, checksHistory });
     if (check.status === 'postponed') return;
