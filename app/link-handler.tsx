@@ -21,7 +21,7 @@ const TAB_NAMES: Record<AppLink['screen'], keyof TabParamList> = {
 
 /** Back leads from the log to its app, and then to the Overview. */
 function buildRoutes(link: AppLink): StackRoute[] {
-  const tabs: StackRoute = { name: 'Tabs', params: { screen: TAB_NAMES[link.screen] } };
+  const tabs: StackRoute = { name: 'Home', params: { screen: TAB_NAMES[link.screen] } };
   if (link.screen !== 'resource' && link.screen !== 'deploymentLog') return [tabs];
   const reference = { serverId: link.serverId, resourceUuid: link.resourceUuid };
   if (link.screen === 'resource') {

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useAppState } from '@/hooks/use-app-state';
+import { useServers } from '@/hooks/use-servers';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { AboutScreen } from './screens/about-screen';
@@ -19,6 +20,10 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+function HomeScreen(): ReactElement {
+  return useServers().length > 0 ? <TabNavigator /> : <OnboardingScreen />;
+}
+
 export function RootNavigator(): ReactElement {
   const mode = useAppState(({ device, savedServers }) => {
     if (device.demoMode) return 'demo';
@@ -27,16 +32,13 @@ export function RootNavigator(): ReactElement {
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {/* A change of mode closes every screen, since each belongs to the servers of its mode. */}
+      <Stack.Screen name="Home" component={HomeScreen} />
+      {/* Outside the group, so that a sync which changes the mode cannot discard typed text. */}
+      <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
+      {/* A change of mode closes these screens, since each belongs to the servers of its mode. */}
       <Stack.Group navigationKey={mode}>
-        {mode === 'onboarding' ? (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        ) : (
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-        )}
         <Stack.Screen name="NotificationPermission" component={NotificationPermissionScreen} />
         <Stack.Screen name="ServerList" component={ServerListScreen} />
-        <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
         <Stack.Screen name="ResourceDetail" component={ResourceDetailScreen} />
         <Stack.Screen name="Rollback" component={RollbackScreen} />
         <Stack.Screen name="DeploymentLog" component={DeploymentLogScreen} />

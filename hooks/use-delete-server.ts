@@ -21,7 +21,7 @@ export function useDeleteServer(): DeleteServer {
   const showToast = useToast();
   const [status, setStatus] = useState<'idle' | 'deleting' | 'deleted'>('idle');
 
-  // It does not run after the last server, since Onboarding has then replaced the screen.
+  // An effect runs after the editor has stopped guarding its changes.
   useEffect(() => {
     if (status === 'deleted') navigation.goBack();
   }, [status, navigation]);

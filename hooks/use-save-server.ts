@@ -23,10 +23,9 @@ export function useSaveServer(serverId?: string): SaveServer {
   /** A ref, because a second tap can arrive before the next render. */
   const hasStarted = useRef(false);
 
-  // An effect runs after the editor has stopped guarding its changes. It does not run when the
-  // save changed the mode, since the navigator has then replaced the editor with the Overview.
+  // An effect runs after the editor has stopped guarding its changes.
   useEffect(() => {
-    if (isSaved) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Overview' }));
+    if (isSaved) navigation.dispatch(StackActions.popTo('Home', { screen: 'Overview' }));
   }, [isSaved, navigation]);
 
   async function saveDraft(draft: ServerDraft): Promise<void> {

@@ -11,9 +11,9 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Onboarding: undefined;
   NotificationPermission: { next: 'editor' | 'demo' };
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** The tabs, or Onboarding while there is no server. */
+  Home: NavigatorScreenParams<TabParamList> | undefined;
   ServerList: undefined;
   ServerEditor: { serverId: string } | undefined;
   ResourceDetail: ResourceReference & { confirm?: LinkedAction };

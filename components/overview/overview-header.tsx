@@ -55,7 +55,7 @@ export function OverviewHeader({ server }: OverviewHeaderProps): ReactElement {
           variant="secondary"
           size="compact"
           label={t('overview.allIncidents', { count: cards.length })}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Incidents' })}
+          onPress={() => navigation.navigate('Home', { screen: 'Incidents' })}
         />
       )}
     </View>

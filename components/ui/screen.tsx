@@ -14,7 +14,7 @@ import { useColors } from '@/hooks/use-colors';
 
 type ScreenProps = {
   children: ReactNode;
-  /** False where typed text would be lost, since the banner's Exit closes every screen. */
+  /** False in the server editor, which works on a real server also in demo mode. */
   hasDemoBanner?: boolean;
 };
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeCoolify } from '@/dev/fake-coolify/fake-coolify';
 
+import { createFakeCloud } from '../fakes/fake-cloud';
 import { installFakeClock } from '../support/fake-clock';
 import { advanceTime, pressButton, renderApp, renderAppWithServer } from '../support/render-app';
 import {
@@ -10,7 +11,7 @@ import {
   openServerList,
   renderFilledEditor,
 } from '../support/server-editor';
-import { createTestDevice } from '../support/test-device';
+import { addServer, createTestDevice, launchServices } from '../support/test-device';
 
 installFakeClock();
 
@@ -154,6 +155,20 @@ describe('Back', () => {
 
     await pressButton('Back');
     await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home lab');
+  });
+
+  it('keeps typed text when the first server arrives from another device', async () => {
+    const cloud = createFakeCloud();
+    const fake = createFakeCoolify();
+    const otherDevice = createTestDevice([fake], { syncStore: cloud.createSyncStore() });
+    await addServer(await launchServices(otherDevice), fake);
+    await renderApp(createTestDevice([fake], { syncStore: cloud.createSyncStore() }));
+    await pressButton('Add server');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Home lab');
+
+    await act(cloud.deliverAll);
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home lab');
   });
