@@ -89,7 +89,8 @@ export function createPollService(
           const intervalMs = seconds * SECOND_MS;
           clearInterval(timer);
           if (intervalMs > 0) timer = setInterval(() => pollIdleServers(intervalMs), intervalMs);
-          pollUnlessOff();
+          // A change of mode reaches this listener while the pollers are still being replaced.
+          queueMicrotask(pollUnlessOff);
         },
       ),
       lifecycle.onForegroundChange((isInForeground) => {

@@ -66,6 +66,15 @@ describe('cold start', () => {
   });
 });
 
+it('shows the sample apps as soon as the demo is entered', async () => {
+  await renderApp(createTestDevice());
+
+  await pressButton('Try demo');
+  await advanceTime(1000);
+
+  expect(screen.getByText('billing-api failed to deploy')).toBeOnTheScreen();
+});
+
 describe('offline', () => {
   it('keeps the rows under a banner with the time of the snapshot', async () => {
     await renderOffline();
