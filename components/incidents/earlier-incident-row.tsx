@@ -2,12 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CommitText } from '@/components/detail/commit-text';
 import { AgeText } from '@/components/status/time-text';
-import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { MINUTE_MS } from '@/constants/time';
-import { shortenCommit } from '@/domain/deployments';
 import { describePreview } from '@/domain/resource-text';
 import { useOpenIncidentLog } from '@/hooks/use-open-incident-log';
 import { useDistinctName } from '@/hooks/use-resources';
@@ -44,14 +43,7 @@ export function EarlierIncidentRow({
       leading={<Icon name={icon} color="textSecondary" />}
       subtitle={
         <>
-          {deployment.commit !== null && (
-            <>
-              <AppText variant="code" color="textSecondary">
-                {shortenCommit(deployment.commit)}
-              </AppText>
-              {' · '}
-            </>
-          )}
+          <CommitText commit={deployment.commit} />
           {joinLabels(serverName, describePreview(deployment, t), describeClosure(incident, t))}
           {' · '}
           <AgeText

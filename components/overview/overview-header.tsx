@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IncidentCard } from '@/components/incidents/incident-card';
 import { StorageBanner } from '@/components/shell/storage-banner';
+import { HostBanner } from '@/components/status/host-banner';
 import { ServerProblemBanner } from '@/components/status/server-problem';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { screenStyles } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
@@ -36,16 +36,7 @@ export function OverviewHeader({ server }: OverviewHeaderProps): ReactElement {
       <StorageBanner />
       {resources.length > 0 && <ServerProblemBanner server={server} />}
       {findUnreachableHostNames(resources).map((host) => (
-        <Banner
-          key={host}
-          icon="cloud-offline-outline"
-          title={
-            host === null
-              ? t('overview.unnamedHostUnreachable')
-              : t('overview.hostUnreachable', { host })
-          }
-          message={t('overview.hostUnreachableMessage')}
-        />
+        <HostBanner key={host} hostName={host} />
       ))}
       {cards.slice(0, MAX_CARD_COUNT).map((group) => (
         <IncidentCard key={group.newest.id} group={group} />
