@@ -35,9 +35,11 @@ export function isActionAvailable(resource: Resource, actionType: ResourceAction
   }
 }
 
-export function getPrimaryActionType(resource: Resource): ResourceActionType {
+/** Null for a healthy service or database, which needs no action. */
+export function getPrimaryActionType(resource: Resource): ResourceActionType | null {
   if (isStopped(resource)) return 'start';
-  return resource.kind === 'application' ? 'redeploy' : 'restart';
+  if (resource.kind === 'application') return 'redeploy';
+  return resource.health === 'unhealthy' ? 'restart' : null;
 }
 
 /** With default options. A rollback is missing here, because it needs a commit. */

@@ -6,7 +6,7 @@ import type { ServerProblem } from '@/types/server-error';
 import { formatDuration } from '@/utils/format-time';
 import { joinLabels } from '@/utils/join-labels';
 
-import { getEndedDurationSeconds } from './deploy-times';
+import { type DeployTimes, getEndedDurationSeconds } from './deploy-times';
 import { describeProblem } from './problem-text';
 import { describePreview } from './resource-text';
 
@@ -54,4 +54,22 @@ export function describeContainer(
 export function summarizeProblem(problem: ServerProblem, t: TFunction): string {
   const { title, message } = describeProblem(problem, t);
   return `${title}. ${message}`;
+}
+
+/** The chart's caption, and the summary that a screen reader speaks in place of its bars. */
+export function describeDeployTimes(
+  { bars, usualSeconds, shortestSeconds, longestSeconds, failedCount }: DeployTimes,
+  t: TFunction,
+): { caption: string; summary: string } {
+  const total = bars.length;
+  const caption = joinLabels(
+    usualSeconds !== null && t('status.usually', { duration: formatDuration(usualSeconds) }),
+    failedCount > 0 && t('detail.chart.failedCount', { count: failedCount, total }),
+  );
+  const summary = t('detail.chart.summary', {
+    total,
+    shortest: formatDuration(shortestSeconds),
+    longest: formatDuration(longestSeconds),
+  });
+  return { caption, summary };
 }

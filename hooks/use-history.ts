@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -13,7 +13,7 @@ import type { DeploymentHistory } from '@/types/history';
 import type { Resource } from '@/types/resource';
 
 import { useAppState } from './use-app-state';
-import type { Refresh } from './use-refresh';
+import { type Refresh, useRefresh } from './use-refresh';
 import { useServices } from './use-services';
 
 export interface HistoryView
@@ -55,17 +55,14 @@ export function useHistory(resource: Resource): HistoryView {
 
 /** Pull to refresh: the snapshot of the server, and the history of `resource`. */
 export function useResourceRefresh({ serverId, uuid: resourceUuid }: Resource): Refresh {
-  const { polling, history } = useServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { history } = useServices();
+  const { isRefreshing, refresh: refreshServer } = useRefresh([serverId]);
   return {
     isRefreshing,
     refresh() {
       if (isRefreshing) return;
-      setIsRefreshing(true);
-      void Promise.all([
-        polling.refreshServer(serverId),
-        history.refreshHistory({ serverId, resourceUuid }),
-      ]).finally(() => setIsRefreshing(false));
+      refreshServer();
+      void history.refreshHistory({ serverId, resourceUuid });
     },
   };
 }

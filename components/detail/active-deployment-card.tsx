@@ -90,12 +90,14 @@ export function ActiveDeploymentCard(props: ActiveDeploymentCardProps): ReactEle
           <Button
             variant="onTint"
             size="compact"
+            style={styles.button}
             label={t('detail.active.viewLog')}
             onPress={onOpenLog}
           />
           <Button
             variant="onTint"
             size="compact"
+            style={styles.button}
             label={t(canCancel ? 'actions.label.cancel' : 'detail.active.cancelInCoolify')}
             isLoading={isCancelling}
             isDisabled={pendingAction !== undefined && !isCancelling}
@@ -110,4 +112,5 @@ export function ActiveDeploymentCard(props: ActiveDeploymentCardProps): ReactEle
 const styles = StyleSheet.create({
   body: { gap: SPACING.md, paddingHorizontal: SPACING.rowInset, paddingBottom: SPACING.rowInset },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });

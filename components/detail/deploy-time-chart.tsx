@@ -6,14 +6,14 @@ import { Card } from '@/components/ui/card';
 import { SectionLabel } from '@/components/ui/section-label';
 import { RADII, SPACING } from '@/constants/theme';
 import type { DeployTimes } from '@/domain/deploy-times';
+import { describeDeployTimes } from '@/domain/detail-text';
 import { useColors } from '@/hooks/use-colors';
-import { formatDuration } from '@/utils/format-time';
-import { joinLabels } from '@/utils/join-labels';
 
 type DeployTimeChartProps = {
-  times: DeployTimes;
+  /** Null until the first rows have loaded. */
+  times: DeployTimes | null;
   /** Rows that are still loading. Their slots stay empty, so the other bars do not move. */
-  unreadCount: number;
+  loadingCount: number;
 };
 
 const CHART_HEIGHT = 54;
@@ -22,30 +22,25 @@ const MAX_BAR_WIDTH = 28;
 const OUTLINE_WIDTH = 1.5;
 
 /** A failure is red, and a cancelled deployment is an outline. */
-export function DeployTimeChart({ times, unreadCount }: DeployTimeChartProps): ReactElement {
+export function DeployTimeChart({ times, loadingCount }: DeployTimeChartProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { bars, usualSeconds, failedCount } = times;
-  const total = bars.length;
-  const detail = joinLabels(
-    usualSeconds !== null && t('status.usually', { duration: formatDuration(usualSeconds) }),
-    failedCount > 0 && t('detail.chart.failedCount', { count: failedCount, total }),
-  );
-  const summary = t('detail.chart.summary', {
-    total,
-    shortest: formatDuration(times.shortestSeconds),
-    longest: formatDuration(times.longestSeconds),
-  });
+  const text = times && describeDeployTimes(times, t);
 
   return (
     <>
-      <SectionLabel title={t('detail.chart.title')} detail={detail} />
+      <SectionLabel title={t('detail.chart.title')} detail={text?.caption} />
       <Card style={styles.card}>
-        <View accessible role="img" aria-label={`${summary} ${detail}`} style={styles.chart}>
-          {Array.from({ length: unreadCount }, (_, index) => (
+        <View
+          accessible
+          role="img"
+          aria-label={text?.summary ?? t('common.loading')}
+          style={styles.chart}
+        >
+          {Array.from({ length: loadingCount }, (_, index) => (
             <View key={index} style={[styles.bar, { backgroundColor: colors.surface }]} />
           ))}
-          {bars.map(({ uuid, status, relativeHeight }) => (
+          {times?.bars.map(({ uuid, status, relativeHeight }) => (
             <View
               key={uuid}
               style={[

@@ -57,10 +57,9 @@ export function DeploymentRow(props: DeploymentRowProps): ReactElement {
             </>
           )}
           {joinLabels(describeEnding(deployment, t), t(`detail.history.trigger.${trigger}`))}
-          {' · '}
-          <AgeText serverId={serverId} timestamp={finishedAt ?? startedAt} format="ago" />
         </>
       }
+      trailing={<AgeText serverId={serverId} timestamp={finishedAt ?? startedAt} format="short" />}
       onPress={onPress}
     />
   );

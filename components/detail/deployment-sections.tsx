@@ -38,6 +38,7 @@ export function DeploymentSections(props: DeploymentSectionsProps): ReactElement
   const navigation = useNavigation();
   const { active, ended, unreadCount, oversizedCount, problem, isEmpty } = history;
   const times = summarizeDeployTimes(ended);
+  const loadingCount = problem ? 0 : unreadCount;
   const liveUuid = isStopped(resource) ? undefined : history.liveDeployment?.uuid;
   const hasHistorySection = isEmpty || ended.length + unreadCount + oversizedCount > 0;
 
@@ -62,8 +63,8 @@ export function DeploymentSections(props: DeploymentSectionsProps): ReactElement
           />
         ))}
       </View>
-      {times && times.bars.length >= MIN_CHART_BAR_COUNT && (
-        <DeployTimeChart times={times} unreadCount={problem ? 0 : unreadCount} />
+      {ended.length + loadingCount >= MIN_CHART_BAR_COUNT && (
+        <DeployTimeChart times={times} loadingCount={loadingCount} />
       )}
       {hasHistorySection && <SectionLabel title={t('detail.history.title')} />}
       {ended.length > 0 && (

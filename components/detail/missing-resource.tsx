@@ -13,23 +13,22 @@ import type { Server } from '@/types/server';
 
 type MissingResourceProps = {
   server: Server;
-  resourceUuid: string;
 };
 
 const SKELETON_ROW_COUNT = 4;
 
 /** Says that the resource is gone only after a poll has succeeded without listing it. */
-export function MissingResource({ server, resourceUuid }: MissingResourceProps): ReactElement {
+export function MissingResource({ server }: MissingResourceProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { servers } = useServices();
-  const isLookupPending = useResourceLookup({ serverId: server.id, resourceUuid });
+  const isLookupPending = useResourceLookup(server.id);
   const { problem } = useServerStatus(server.id);
   const { refresh, isRefreshing } = useRefresh([server.id]);
 
   function openOverview(): void {
     servers.selectServer(server.id);
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Overview' }));
+    navigation.dispatch(StackActions.popTo('Home', { screen: 'Overview' }));
   }
 
   if (isLookupPending) return <SkeletonList rowCount={SKELETON_ROW_COUNT} />;

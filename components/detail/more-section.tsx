@@ -21,6 +21,7 @@ type MoreSectionProps = {
 };
 
 const LINK_ICON_SIZE = 17;
+const HTTPS_PREFIX = /^https:\/\//;
 
 export function MoreSection({ resource, server }: MoreSectionProps): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ export function MoreSection({ resource, server }: MoreSectionProps): ReactElemen
           <ListRow
             role="link"
             title={t('detail.more.openSite')}
-            subtitle={siteUrl}
+            subtitle={siteUrl.replace(HTTPS_PREFIX, '')}
             leading={<IconTile name="globe-outline" />}
             trailing={linkIcon}
             onPress={() => openUrl(siteUrl)}

@@ -28,7 +28,7 @@ export function ResourceGate({ children, ...reference }: ResourceGateProps): Rea
       <ScreenHeader />
       <ScreenScrollView>
         {server ? (
-          <MissingResource key={key} server={server} resourceUuid={reference.resourceUuid} />
+          <MissingResource key={key} server={server} />
         ) : (
           <MissingServer serverId={reference.serverId} />
         )}

@@ -1,3 +1,5 @@
+import pLimit, { type Limit } from 'p-limit';
+
 import { RESERVED_REQUEST_COUNT } from '@/constants/polling';
 import { SECOND_MS } from '@/constants/time';
 import { toServerProblem } from '@/domain/server-problems';
@@ -10,7 +12,7 @@ import { delay } from '@/utils/delay';
 import type { ConnectionService } from '../connection.service';
 import type { PollService } from '../poll.service';
 
-const REFRESH_INTERVAL_MS = 4 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 3 * SECOND_MS;
 /** Above the reserve, so that following an action does not starve the regular history checks. */
 const MIN_REMAINING_REQUEST_COUNT = 2 * RESERVED_REQUEST_COUNT;
 
@@ -35,7 +37,7 @@ export function createResourceWaiter({
   connections,
   polling,
 }: ActionDependencies): WaitUntil {
-  const refreshesByServerId = new Map<string, Promise<void>>();
+  const queuesByServerId = new Map<string, Limit>();
 
   async function refreshAfterInterval(reference: ResourceReference): Promise<void> {
     await delay(REFRESH_INTERVAL_MS);
@@ -44,14 +46,11 @@ export function createResourceWaiter({
     if (remainingCount >= MIN_REMAINING_REQUEST_COUNT) await polling.refreshResource(reference);
   }
 
-  // A cycle reads every status and active deployment of a server, so all waiters share one.
+  // The waiters of a server take turns, so the request rate does not grow with their number.
   async function waitForRefresh(reference: ResourceReference): Promise<void> {
-    const { serverId } = reference;
-    const refresh =
-      refreshesByServerId.get(serverId) ??
-      refreshAfterInterval(reference).finally(() => refreshesByServerId.delete(serverId));
-    refreshesByServerId.set(serverId, refresh);
-    await refresh.catch(toServerProblem);
+    const enqueue = queuesByServerId.get(reference.serverId) ?? pLimit(1);
+    queuesByServerId.set(reference.serverId, enqueue);
+    await enqueue(refreshAfterInterval, reference).catch(toServerProblem);
   }
 
   return async (reference, isMet, timeoutMs) => {

@@ -1,0 +1,125 @@
+import { installFakeClock } from '@/test/support/fake-clock';
+import {
+  createActionFake,
+  getPostRequests,
+  launchActions,
+  REDEPLOY,
+  resolveAfter,
+} from '@/test/support/run-action';
+import { getNotificationTitles, pollAfter } from '@/test/support/watch-server';
+
+installFakeClock();
+
+describe('sending', () => {
+  it('sends one request when an action is run twice at once', async () => {
+    const { fake, runAction } = await launchActions();
+
+    const runs = await Promise.all([runAction('api', REDEPLOY), runAction('api', REDEPLOY)]);
+
+    expect(runs.map(({ result }) => result.type)).toEqual(['accepted', 'busy']);
+    expect(getPostRequests(fake)).toHaveLength(1);
+  });
+
+  it('runs actions on two resources at once', async () => {
+    const { runAction } = await launchActions();
+    await runAction('api', { type: 'stop' });
+
+    const { result } = await runAction('postgres', { type: 'stop' });
+
+    expect(result).toEqual({ type: 'accepted' });
+  });
+
+  it.each([
+    'timeout',
+    'networkError',
+    'badGateway',
+    'lostResponse',
+    'stalledBody',
+    'truncatedBody',
+  ] as const)('reports an unknown result after the fault %s, and does not retry', async (type) => {
+    const { fake, runAction, getPendingAction } = await launchActions();
+    fake.failNextRequest({ type }, '/stop');
+
+    const { result } = await resolveAfter(runAction('api', { type: 'stop' }), 120_000);
+
+    expect(result).toEqual({ type: 'unknown' });
+    expect(getPostRequests(fake)).toHaveLength(1);
+    expect(getPendingAction('api')).toBeUndefined();
+  });
+
+  it('reports an unknown result when the returned uuid cannot be checked', async () => {
+    const { fake, runAction } = await launchActions();
+    fake.failNextRequest({ type: 'badGateway' }, '/deployments/');
+
+    const { result } = await runAction('api', REDEPLOY);
+
+    expect(result).toEqual({ type: 'unknown' });
+  });
+
+  it('refuses without a request when the token is missing on this device', async () => {
+    const { fake, device, services, serverId, runAction } = await launchActions();
+    device.secrets.clear();
+    services.polling.resetServer(serverId);
+
+    const { result } = await runAction('api', REDEPLOY);
+
+    expect(result).toMatchObject({ type: 'refused', problem: { kind: 'tokenMissing' } });
+    expect(fake.requests).toEqual([]);
+  });
+
+  it('corrects the snapshot when Coolify says that the database is already stopped', async () => {
+    const { fake, runAction, getResource } = await launchActions();
+    fake.setStatus('postgres', 'exited:unhealthy');
+
+    const { result, outcome } = await runAction('postgres', { type: 'stop' });
+    await outcome;
+
+    expect(result).toMatchObject({ problem: { serverMessage: 'Database is already stopped.' } });
+    expect(getResource('postgres').status).toBe('stopped');
+  });
+});
+
+describe('the pending action', () => {
+  it('is a stop until the server reports the resource as stopped', async () => {
+    const { runAction, getPendingAction } = await launchActions();
+    await runAction('api', { type: 'stop' });
+
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(getPendingAction('api')).toEqual({ type: 'stop' });
+
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(getPendingAction('api')).toBeUndefined();
+  });
+
+  it('ends when the deployment is shown, so that it can be cancelled', async () => {
+    const { runAction, getPendingAction, getResource } = await launchActions();
+
+    await runAction('api', REDEPLOY);
+
+    expect(getPendingAction('api')).toBeUndefined();
+    expect(getResource('api').status).toBe('deploying');
+  });
+});
+
+describe('notifications', () => {
+  it("are not sent for the user's own stop, also when the server's clock is ahead", async () => {
+    const fake = createActionFake({ clockOffsetMs: 3_600_000 });
+    const { device, services, runAction } = await launchActions(fake);
+
+    await runAction('api', { type: 'stop' });
+    await pollAfter(services);
+
+    expect(getNotificationTitles(device)).toEqual([]);
+  });
+
+  it("are sent for someone else's stop after the user's was refused", async () => {
+    const fake = createActionFake({ abilities: ['read'] });
+    const { device, services, runAction } = await launchActions(fake);
+    await runAction('api', { type: 'stop' });
+
+    fake.setStatus('api', 'exited:unhealthy');
+    await pollAfter(services);
+
+    expect(getNotificationTitles(device)).toEqual([expect.stringMatching(/api.*stopped/)]);
+  });
+});
