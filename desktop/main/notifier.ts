@@ -13,7 +13,7 @@ const SETTINGS_URLS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'ms-settings:notifications',
 };
 
-export interface Notifier {
+interface Notifier {
   showNotification(content: Payload<'showNotification'>): void;
   /** Electron cannot read the permission, so a notification that failed stands for a denial. */
   getPermission(): NotificationPermission;

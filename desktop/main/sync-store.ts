@@ -11,7 +11,7 @@ export interface ICloudAddon {
   startObserving(listener: (reason: SyncChangeReason) => void): boolean;
 }
 
-export type ShellSyncStore = Omit<SyncStore, 'onExternalChange'>;
+type ShellSyncStore = Omit<SyncStore, 'onExternalChange'>;
 
 function findAddon(loadAddon: () => ICloudAddon): ICloudAddon | null {
   try {

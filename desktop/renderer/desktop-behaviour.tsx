@@ -1,4 +1,4 @@
-import type { ThemeColors } from '@/constants/theme';
+import { RADII, type ThemeColors } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { ReactElement } from 'react';
 
@@ -10,7 +10,10 @@ type DesktopBehaviourProps = {
   shell: ShellConnection;
 };
 
-/** A text field shows its focus with its own border. */
+/**
+ * A text field shows its focus with its own border. A row has no radius, so its card would clip
+ * the outline's corners. A primary button's gradient covers the outline, and gets a ring above it.
+ */
 function getStyleSheet(colors: ThemeColors): string {
   return `
     :root {
@@ -23,6 +26,14 @@ function getStyleSheet(colors: ThemeColors): string {
     :focus-visible:not(input, textarea) {
       outline: 2px solid ${colors.text};
       outline-offset: -2px;
+    }
+    :where(button, [role]:not(input)):where(:focus-visible) { border-radius: ${RADII.card}px; }
+    button:focus-visible:has(> [style*='linear-gradient'])::after {
+      content: '';
+      position: absolute;
+      inset: 0;
+      border-radius: inherit;
+      box-shadow: inset 0 0 0 2px ${colors.text}, inset 0 0 0 4px ${colors.background};
     }
   `;
 }

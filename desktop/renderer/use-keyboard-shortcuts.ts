@@ -11,6 +11,20 @@ import type { ShellConnection } from './shell-connection';
 type Shortcut = 'close' | 'refresh' | 'search';
 
 const COMMAND_SHORTCUTS: Partial<Record<string, Shortcut>> = { r: 'refresh', f: 'search' };
+/** The keys and controls for which react-native-web does not call `onPress`. */
+const CONTROL_SELECTORS: Partial<Record<string, string>> = {
+  ' ': '[role="switch"], [role="radio"]',
+  Enter: 'div[role="link"]',
+};
+
+function pressFocusedControl(event: KeyboardEvent): void {
+  const { key, target } = event;
+  const selector = CONTROL_SELECTORS[key];
+  if (selector === undefined || !(target instanceof HTMLElement && target.matches(selector)))
+    return;
+  event.preventDefault();
+  if (!event.repeat) target.click();
+}
 
 function findShortcut(event: KeyboardEvent): Shortcut | undefined {
   if (event.repeat || event.isComposing || event.altKey) return undefined;
@@ -57,6 +71,7 @@ export function useKeyboardShortcuts(shell: ShellConnection): void {
   }
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    pressFocusedControl(event);
     const shortcut = findShortcut(event);
     // A dialog or a sheet closes itself when Escape is released.
     if (shortcut === undefined || isDialogOpen()) return;

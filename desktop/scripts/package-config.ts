@@ -7,7 +7,7 @@ import { APP_ID, LINK_SCHEME } from '../identifiers';
 export const ENTITLEMENTS_PATH = 'dist/entitlements.plist';
 
 /** What a macOS build needs in order to share the phone's iCloud store. */
-export interface ICloudSigning {
+interface ICloudSigning {
   teamId: string;
   phoneBundleId: string;
   provisioningProfilePath: string;

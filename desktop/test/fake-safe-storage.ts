@@ -2,7 +2,7 @@ import type { ElectronApi } from '../main/electron-api';
 
 type SafeStorage = ElectronApi['safeStorage'];
 
-export interface FakeSafeStorage extends SafeStorage {
+interface FakeSafeStorage extends SafeStorage {
   isAvailable: boolean;
   backend: ReturnType<SafeStorage['getSelectedStorageBackend']>;
   /** The prefix with which Chromium names the key: `v11` for a Linux keyring's. */
