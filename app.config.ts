@@ -43,7 +43,7 @@ const ios: ExpoConfig['ios'] = {
   deploymentTarget: '18.0',
   supportsTablet: true,
   config: { usesNonExemptEncryption: false },
-  infoPlist: { ...englishStrings.ios },
+  infoPlist: { ...englishStrings.ios, NSSupportsLiveActivities: true },
   entitlements: {
     'com.apple.security.application-groups': [APP_GROUP],
     'com.apple.developer.ubiquity-kvstore-identifier': `$(TeamIdentifierPrefix)${BUNDLE_IDENTIFIER}`,
@@ -108,6 +108,7 @@ const config: ExpoConfig = {
   android,
   experiments: { inlineModules: { watchedDirectories: ['native/ios'] } },
   plugins: [
+    '@bacons/apple-targets',
     'expo-background-task',
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] } }],
     ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
@@ -122,6 +123,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/images/splash.png', backgroundColor: COLORS.dark.background },
       },
     ],
+    './plugins/with-android-widget',
+    './plugins/with-known-regions',
     './plugins/with-network-security-config',
     './plugins/with-notification-icon',
   ],
