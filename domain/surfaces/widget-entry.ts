@@ -80,6 +80,11 @@ function getMainLink({ server, resources }: ServerState): AppLink {
     : { screen: 'resource', ...reference };
 }
 
+/** A no-break space keeps each number on the line of its word. */
+function bindNumbers(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 function buildCounts({ resources }: ServerState, t: TFunction): WidgetEntry['counts'] {
   const counts = countByUrgency(resources);
   return URGENCY_GROUPS.map((group) => ({
@@ -98,7 +103,7 @@ export function buildStatusEntry(
   const { startsAtMs, isCurrent, locale } = context;
   const { t } = locale;
   const time = formatClockTime(fetchedAtMs, startsAtMs, locale);
-  const countsText = describeCounts(state.resources, t) || t('overview.empty.title');
+  const countsText = bindNumbers(describeCounts(state.resources, t)) || t('overview.empty.title');
   return addAccessibilityLabel({
     ...getSummary(source, isCurrent),
     startsAtMs,

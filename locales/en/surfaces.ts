@@ -5,7 +5,7 @@ export const surfaces = {
   noData: { headline: 'No data yet', detail: 'Open Pierlight to load it.' },
   widget: {
     updated: 'Updated {{time}}',
-    outdated: 'Last check {{time}}',
+    outdated: 'As of {{time}}',
     unconfirmed: 'Unconfirmed',
   },
   activity: {

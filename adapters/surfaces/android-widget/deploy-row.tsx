@@ -5,35 +5,55 @@ import { SIZES, SPACING, type ThemeColors } from '@/constants/theme';
 import type { WidgetDeploy } from '@/types/widget-snapshot';
 import { joinLabels } from '@/utils/join-labels';
 
-import { getHexColor, getLinkProps, StatusIcon, WidgetText } from './widget-elements';
+import {
+  FILL_ROW,
+  getHexColor,
+  getLinkProps,
+  ROW,
+  StatusIcon,
+  WidgetText,
+} from './widget-elements';
 
-type DeployRowProps = {
+type DeployProps = {
   deploy: WidgetDeploy;
   colors: ThemeColors;
 };
 
+/** A long name can push the status out, so the icon repeats it. */
+export function DeployLabel({ deploy, colors }: DeployProps): ReactElement {
+  const { name, status, appearance } = deploy;
+  return (
+    <FlexWidget style={{ flexDirection: 'row', alignItems: 'center' }}>
+      <FlexWidget style={{ marginRight: SPACING.sm }}>
+        <StatusIcon appearance={appearance} colors={colors} />
+      </FlexWidget>
+      <WidgetText text={name} variant="caption" color={getHexColor(colors, 'text')} />
+      <WidgetText
+        text={` · ${status}`}
+        variant="footnote"
+        color={getHexColor(colors, 'textSecondary')}
+      />
+    </FlexWidget>
+  );
+}
+
 /** Opens the deployment's log. It reaches the widget's lower edge, to be large enough to tap. */
-export function DeployRow({ deploy, colors }: DeployRowProps): ReactElement {
-  const { name, status, time, appearance, url } = deploy;
-  const secondaryColor = getHexColor(colors, 'textSecondary');
+export function DeployRow({ deploy, colors }: DeployProps): ReactElement {
+  const { name, status, time, url } = deploy;
   return (
     <FlexWidget
       {...getLinkProps(url, joinLabels(name, status, time))}
       style={{
-        width: 'match_parent',
+        ...ROW,
         height: SIZES.touchTarget,
-        flexDirection: 'row',
-        alignItems: 'center',
-        flexGap: SPACING.sm,
         borderTopWidth: SIZES.border,
         borderColor: getHexColor(colors, 'border'),
       }}
     >
-      <StatusIcon appearance={appearance} colors={colors} />
-      <FlexWidget style={{ flex: 1, width: 0 }}>
-        <WidgetText text={name} variant="secondaryStrong" color={getHexColor(colors, 'text')} />
+      <FlexWidget style={FILL_ROW}>
+        <DeployLabel deploy={deploy} colors={colors} />
       </FlexWidget>
-      <WidgetText text={joinLabels(status, time)} variant="footnote" color={secondaryColor} />
+      <WidgetText text={time} variant="footnote" color={getHexColor(colors, 'textSecondary')} />
     </FlexWidget>
   );
 }

@@ -1,16 +1,29 @@
 import type { ReactElement } from 'react';
-import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
+import { FlexWidget } from 'react-native-android-widget';
 
-import { RADII, SPACING, type ThemeColors } from '@/constants/theme';
+import { RADII, SPACING, type TextVariant, type ThemeColors } from '@/constants/theme';
 import type { WidgetEntry } from '@/types/widget-snapshot';
-import { joinLabels } from '@/utils/join-labels';
 
-import { DeployRow } from './deploy-row';
-import { getHexColor, getLinkProps, getToneColor, StatusIcon, WidgetText } from './widget-elements';
+import { DeployLabel, DeployRow } from './deploy-row';
+import {
+  FILL_COLUMN,
+  FILL_ROW,
+  getHexColor,
+  getLinkProps,
+  getToneColor,
+  ROW,
+  StatusIcon,
+  WidgetText,
+} from './widget-elements';
 
 type SectionProps = {
   entry: WidgetEntry;
   colors: ThemeColors;
+};
+
+type SummaryProps = SectionProps & {
+  variant: TextVariant;
+  maxLines: number;
 };
 
 type StatusWidgetProps = SectionProps & {
@@ -21,15 +34,8 @@ type StatusWidgetProps = SectionProps & {
 const MIN_WIDE_WIDTH = 250;
 /** Below this height the most recent deploy is left out. */
 const MIN_FULL_HEIGHT = 150;
-
-const ROW: FlexWidgetStyle = {
-  width: 'match_parent',
-  flexDirection: 'row',
-  alignItems: 'center',
-  flexGap: SPACING.sm,
-};
-const FILL_ROW: FlexWidgetStyle = { flex: 1, width: 0 };
-const FILL_COLUMN: FlexWidgetStyle = { flex: 1, height: 0, width: 'match_parent' };
+/** A smaller narrow widget has no room for two lines of the large headline. */
+const MIN_LARGE_HEADLINE_SIZE = { width: 150, height: 175 };
 
 function renderUpdated({ entry: { updated }, colors }: SectionProps): ReactElement | null {
   if (!updated) return null;
@@ -37,15 +43,14 @@ function renderUpdated({ entry: { updated }, colors }: SectionProps): ReactEleme
   return <WidgetText text={updated.text} variant="footnote" color={color} />;
 }
 
-function Summary({ entry, colors, isTall }: SectionProps & { isTall: boolean }): ReactElement {
-  const maxLines = isTall ? 2 : 1;
+function Summary({ entry, colors, variant, maxLines }: SummaryProps): ReactElement {
   const headlineColor = getToneColor(colors, entry.appearance.tone, 'text');
   const detailColor = getHexColor(colors, 'textSecondary');
   return (
     <FlexWidget style={{ flexGap: SPACING.xxs }}>
       <WidgetText
         text={entry.headline}
-        variant="heading"
+        variant={variant}
         color={headlineColor}
         maxLines={maxLines}
       />
@@ -72,9 +77,9 @@ function Counts({ entry, colors }: SectionProps): ReactElement {
 }
 
 function NarrowLayout({ entry, colors, size }: StatusWidgetProps): ReactElement {
-  const isTall = size.height >= MIN_FULL_HEIGHT;
+  const isLarge =
+    size.width >= MIN_LARGE_HEADLINE_SIZE.width && size.height >= MIN_LARGE_HEADLINE_SIZE.height;
   const secondaryColor = getHexColor(colors, 'textSecondary');
-  const { deploy } = entry;
   return (
     <FlexWidget style={{ ...FILL_COLUMN, paddingBottom: SPACING.md, flexGap: SPACING.xxs }}>
       <FlexWidget style={ROW}>
@@ -84,22 +89,21 @@ function NarrowLayout({ entry, colors, size }: StatusWidgetProps): ReactElement 
         <StatusIcon appearance={entry.appearance} colors={colors} />
       </FlexWidget>
       <FlexWidget style={FILL_COLUMN}>
-        <Summary entry={entry} colors={colors} isTall={isTall} />
-      </FlexWidget>
-      {isTall && deploy && (
-        <WidgetText
-          text={joinLabels(deploy.name, deploy.status)}
-          variant="caption"
-          color={getHexColor(colors, 'text')}
+        <Summary
+          entry={entry}
+          colors={colors}
+          variant={isLarge ? 'heading' : 'bodyStrong'}
+          maxLines={2}
         />
-      )}
+      </FlexWidget>
+      {entry.deploy && <DeployLabel deploy={entry.deploy} colors={colors} />}
       {renderUpdated({ entry, colors })}
     </FlexWidget>
   );
 }
 
-function WideLayout({ entry, colors, size }: StatusWidgetProps): ReactElement {
-  const deploy = size.height >= MIN_FULL_HEIGHT ? entry.deploy : null;
+function WideLayout({ entry, colors }: SectionProps): ReactElement {
+  const { deploy } = entry;
   return (
     <FlexWidget style={{ ...FILL_COLUMN, paddingBottom: deploy ? 0 : SPACING.md }}>
       <FlexWidget style={ROW}>
@@ -113,7 +117,7 @@ function WideLayout({ entry, colors, size }: StatusWidgetProps): ReactElement {
         {entry.counts.length > 0 ? (
           <Counts entry={entry} colors={colors} />
         ) : (
-          <Summary entry={entry} colors={colors} isTall={false} />
+          <Summary entry={entry} colors={colors} variant="heading" maxLines={1} />
         )}
       </FlexWidget>
       {deploy && <DeployRow deploy={deploy} colors={colors} />}
@@ -122,8 +126,8 @@ function WideLayout({ entry, colors, size }: StatusWidgetProps): ReactElement {
 }
 
 /** The library calls these components as plain functions: none may use a hook or return null. */
-export function StatusWidget(props: StatusWidgetProps): ReactElement {
-  const { entry, colors, size } = props;
+export function StatusWidget({ entry: fullEntry, colors, size }: StatusWidgetProps): ReactElement {
+  const entry = size.height >= MIN_FULL_HEIGHT ? fullEntry : { ...fullEntry, deploy: null };
   return (
     <FlexWidget
       {...getLinkProps(entry.url, entry.accessibilityLabel)}
@@ -136,7 +140,11 @@ export function StatusWidget(props: StatusWidgetProps): ReactElement {
         backgroundColor: getHexColor(colors, 'card'),
       }}
     >
-      {size.width >= MIN_WIDE_WIDTH ? <WideLayout {...props} /> : <NarrowLayout {...props} />}
+      {size.width >= MIN_WIDE_WIDTH ? (
+        <WideLayout entry={entry} colors={colors} />
+      ) : (
+        <NarrowLayout entry={entry} colors={colors} size={size} />
+      )}
     </FlexWidget>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   type ClickActionProps,
+  type FlexWidgetStyle,
   type HexColor,
   SvgWidget,
   TextWidget,
@@ -8,6 +9,7 @@ import {
 
 import {
   type ColorName,
+  SPACING,
   type TextVariant,
   type ThemeColors,
   type Tone,
@@ -27,6 +29,15 @@ type StatusIconProps = {
   appearance: StatusAppearance;
   colors: ThemeColors;
 };
+
+export const ROW: FlexWidgetStyle = {
+  width: 'match_parent',
+  flexDirection: 'row',
+  alignItems: 'center',
+  flexGap: SPACING.sm,
+};
+export const FILL_ROW: FlexWidgetStyle = { flex: 1, width: 0 };
+export const FILL_COLUMN: FlexWidgetStyle = { flex: 1, height: 0, width: 'match_parent' };
 
 const ICON_SIZE = 16;
 const CIRCLE_PATH = 'M12 2a10 10 0 1 0 0 20a10 10 0 1 0 0-20';
