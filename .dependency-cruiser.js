@@ -26,6 +26,7 @@ function createLayerRule([layer, allowedLayers]) {
       pathNot: [
         matchDirectories([layer, ...allowedLayers, ...SHARED_DIRECTORIES]),
         'node_modules/',
+        '^package\\.json$',
       ],
       dependencyTypesNot: ['type-only', 'core', 'unknown'],
     },
