@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/theme';
 import { type LogDocument, type LogOptions, readRow } from '@/domain/log/log-document';
 import type { LogMatch, SearchResult } from '@/domain/log/log-search';
 import { createRowExcerpt } from '@/domain/log/row-excerpt';
-import { ROWS_PER_BLOCK, type ScrollTarget } from '@/hooks/use-log-scroll';
+import { ROWS_PER_BLOCK, type ScrollTarget } from '@/hooks/log-scroll/list-position';
 
 import { LogLine } from './log-line';
 

@@ -104,5 +104,5 @@ export function LogLine({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 10, paddingHorizontal: SPACING.md },
   number: { flexShrink: 0 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

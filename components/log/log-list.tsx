@@ -3,7 +3,8 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { type LogScroll, ROWS_PER_BLOCK } from '@/hooks/use-log-scroll';
+import { ROWS_PER_BLOCK } from '@/hooks/log-scroll/list-position';
+import type { LogScroll } from '@/hooks/log-scroll/use-log-scroll';
 
 import { LogBlock, type LogBlockProps } from './log-block';
 

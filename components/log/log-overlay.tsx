@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { LogState } from '@/services/log/log-state';
 
@@ -17,7 +17,7 @@ type LogOverlayProps = {
 /** What floats above the rows. The chip is at the top, where it hides none of the newest. */
 export function LogOverlay({ state, onFollowEnd }: LogOverlayProps): ReactElement {
   const { t } = useTranslation();
-  const { shadow, card } = useColors();
+  const { shadow, card, border } = useColors();
   const boxShadow = `0 4px 16px ${shadow}`;
   const isRateLimited = state.problem?.kind === 'rateLimited';
   return (
@@ -33,7 +33,7 @@ export function LogOverlay({ state, onFollowEnd }: LogOverlayProps): ReactElemen
         </View>
       )}
       {onFollowEnd && (
-        <View style={[styles.endButton, { boxShadow, backgroundColor: card }]}>
+        <View style={[styles.endButton, { boxShadow, backgroundColor: card, borderColor: border }]}>
           <IconButton
             icon="arrow-down"
             variant="plain"
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     right: SPACING.md,
     bottom: SPACING.md,
     borderRadius: RADII.pill,
+    borderWidth: SIZES.border,
   },
 });

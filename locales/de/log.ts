@@ -9,7 +9,7 @@ export const log: typeof english = {
     failed: 'nach {{duration}}',
     cancelled: 'nach {{duration}}',
   },
-  reconnecting: 'Verbindet neu',
+  reconnecting: 'Verbindung wird wiederhergestellt',
   rateLimited: 'Pausiert: zu viele Anfragen',
   goToEnd: 'Zum Ende',
   omitted_one: '{{count, number}} weiteres Zeichen',
@@ -46,8 +46,9 @@ export const log: typeof english = {
     lineCount_one: '{{count, number}} Zeile',
     lineCount_other: '{{count, number}} Zeilen',
     lineDone: 'Zeile kopiert',
-    refusedTitle: 'Die Zwischenablage hat abgelehnt',
-    refusedMessage: 'Der Text ist vielleicht zu groß. Exportiere das Log stattdessen als Datei.',
+    refusedTitle: 'Kopieren nicht möglich',
+    refusedMessage:
+      'Der Text ist vielleicht zu groß für die Zwischenablage. Exportiere das Log stattdessen als Datei.',
   },
   export: {
     label: 'Log exportieren',

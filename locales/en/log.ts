@@ -43,8 +43,8 @@ export const log = {
     lineCount_one: '{{count, number}} line',
     lineCount_other: '{{count, number}} lines',
     lineDone: 'Line copied',
-    refusedTitle: "The clipboard didn't take it",
-    refusedMessage: 'It may be too large. Export the log as a file instead.',
+    refusedTitle: "Couldn't copy to the clipboard",
+    refusedMessage: 'The text may be too large. Export the log as a file instead.',
   },
   export: {
     label: 'Export log',
