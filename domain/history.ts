@@ -14,7 +14,7 @@ export const EMPTY_HISTORY: DeploymentHistory = {
   problem: null,
 };
 
-export type RollbackTarget = Deployment & { commit: string };
+type RollbackTarget = Deployment & { commit: string };
 
 export interface DeploymentLists {
   /** Oldest first, which is the order in which they run. */

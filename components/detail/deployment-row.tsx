@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AgeText } from '@/components/status/time-text';
 import { AppText } from '@/components/ui/app-text';
@@ -20,6 +20,9 @@ type DeploymentRowProps = {
   onPress?: () => void;
 };
 
+/** In a narrower window the text needs the chevron's space. */
+const MIN_CHEVRON_WIDTH = 375;
+
 function getOutcomeIcon({ status }: Deployment): IconProps {
   if (status === 'failed') return { name: 'close-circle', color: 'danger' };
   const name = status === 'cancelled' ? 'remove-circle-outline' : 'checkmark-circle-outline';
@@ -29,6 +32,7 @@ function getOutcomeIcon({ status }: Deployment): IconProps {
 export function DeploymentRow(props: DeploymentRowProps): ReactElement {
   const { serverId, deployment, isLive = false, onPress } = props;
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { status, commit, trigger, startedAt, finishedAt } = deployment;
   const marks = joinLabels(
     isLive && t('detail.history.live'),
@@ -40,7 +44,7 @@ export function DeploymentRow(props: DeploymentRowProps): ReactElement {
   return (
     <ListRow
       testID="deployment-row"
-      hasChevron={onPress !== undefined}
+      hasChevron={onPress !== undefined && width >= MIN_CHEVRON_WIDTH * fontScale}
       title={getDeploymentTitle(deployment, t)}
       leading={
         <View aria-label={iconLabel}>

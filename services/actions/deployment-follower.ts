@@ -16,7 +16,7 @@ import type { ActionDependencies, WaitUntil } from './resource-waiter';
 /** A longer deployment is left to the regular poll. */
 const FOLLOW_TIMEOUT_MS = 10 * MINUTE_MS;
 
-export interface DeploymentFollower {
+interface DeploymentFollower {
   /** Resolves with null for a deployment that is already being followed. */
   followDeployment(
     reference: ResourceReference,

@@ -10,7 +10,7 @@ import type { ServerClient } from '@/types/server-client';
 
 import { readPages } from './read-pages';
 
-export interface HistoryUpdate {
+interface HistoryUpdate {
   client: ServerClient;
   appUuid: string;
   monitor: Monitor;

@@ -98,8 +98,7 @@ describe('an action', () => {
     const device = createTestDevice();
     await renderApp(device);
     await pressButton('Try demo');
-    screen.unmount();
-    await renderApp(device);
+    await advanceTime();
     await pressText('billing-api');
 
     await confirmAction('Redeploy');

@@ -10,7 +10,7 @@ import type { Action } from '@/types/action';
 import { watchServer } from './watch-server';
 
 export const OLD_COMMIT = 'a1b2c3d'.padEnd(40, '0');
-export const LIVE_COMMIT = 'e4f5a6b'.padEnd(40, '0');
+const LIVE_COMMIT = 'e4f5a6b'.padEnd(40, '0');
 export const REDEPLOY: Action = { type: 'redeploy', skipBuildCache: false };
 
 /** The app `api` with two finished deployments, the service `search` and the database `postgres`. */
