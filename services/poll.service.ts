@@ -63,8 +63,8 @@ export function createPollService(
 
   function pollIdleServers(intervalMs: number): void {
     for (const poller of pollers.values()) {
-      if (poller.countCycles() === 0)
-        void poller.poll({ isUserRequest: false, budgetMs: intervalMs });
+      if (poller.countCycles() > 0) continue;
+      void poller.poll({ isUserRequest: false, budgetMs: intervalMs });
     }
   }
 
@@ -74,8 +74,8 @@ export function createPollService(
     if (preferences.pollSeconds === 0 && !device.demoMode) return;
     for (const poller of pollers.values()) {
       // The cycle under way may be about to fail on the lost connection, so one more can wait.
-      if (poller.countCycles() <= 1)
-        void poller.poll({ isUserRequest: false, budgetMs: MINUTE_MS });
+      if (poller.countCycles() > 1) continue;
+      void poller.poll({ isUserRequest: false, budgetMs: MINUTE_MS });
     }
   }
 

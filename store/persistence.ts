@@ -36,14 +36,17 @@ function getStoredEntries(state: AppState): Map<string, unknown> {
   return entries;
 }
 
-/** A monitor can be a megabyte, so during a cycle only its incidents and events cause a write. */
+/**
+ * A monitor can be a megabyte, so it is written at the end of a cycle, or sooner for a dismissal.
+ * What a killed cycle has found is found again by the next one.
+ */
 function selectWriteTriggers(state: AppState): unknown[] {
-  const monitorParts = Object.entries(state.monitors).flatMap(([serverId, monitor]): unknown[] =>
+  const monitorTriggers = Object.entries(state.monitors).map(([serverId, monitor]) =>
     selectPollStatus(state, serverId).isPolling
-      ? [monitor.incidents, monitor.pendingEvents]
-      : [monitor],
+      ? monitor.incidents.filter((incident) => incident.state === 'dismissed').length
+      : monitor,
   );
-  return [state.device, state.syncRecords, ...monitorParts];
+  return [state.device, state.syncRecords, ...monitorTriggers];
 }
 
 export function createPersistence(store: AppStore, keyValueStore: KeyValueStore): Persistence {

@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 import { RECENT_FAILURE_AGE_MS } from '@/constants/polling';
 import type { Deployment, DeploymentObservation } from '@/types/deployment';
 import type { Incident } from '@/types/incident';
@@ -145,6 +143,6 @@ export function applyDeployments(
       [appUuid]: endedDeployments.reduce(summarizeDeployment, record),
     },
     cursors: { ...monitor.cursors, [appUuid]: nextCursor },
-    incidents: isEqual(incidents, monitor.incidents) ? monitor.incidents : incidents,
+    incidents,
   };
 }

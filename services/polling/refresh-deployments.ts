@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { MAX_CONCURRENT_REQUESTS } from '@/constants/polling';
+import { type AppDeploymentUpdate, applyDeployments } from '@/domain/monitor/apply-deployments';
 import { findConditionChanges } from '@/domain/monitor/conditions';
 import { selectAppsToCheck } from '@/domain/monitor/history-schedule';
 import type { ServerProblem } from '@/types/server-error';
@@ -8,10 +9,12 @@ import { groupBy } from '@/utils/group-by';
 import { toTimestamp } from '@/utils/timestamp';
 
 import type { PollCycle } from './poll-cycle';
-import { type AppRefreshPlan, refreshAppDeployments } from './refresh-app-deployments';
+import { type AppRefreshPlan, readAppDeployments } from './read-app-deployments';
 
 /** After this many the connection is probably lost, and each further check would time out too. */
 const MAX_TIMEOUT_COUNT = 4;
+/** A commit derives every resource again, so updates are batched. A slow app delays none for longer. */
+const COMMIT_INTERVAL_MS = 500;
 
 interface DeploymentsResult {
   /** The apps whose history is now known to hold nothing unreported. */
@@ -60,6 +63,7 @@ export async function refreshDeployments(
   const firstCheck = plans.find(({ checksHistory }) => checksHistory);
   const checkedUuids = new Set<string>();
   const problems: ServerProblem[] = [];
+  const updates: AppDeploymentUpdate[] = [];
 
   async function refreshApp(plan: AppRefreshPlan): Promise<void> {
     const timeoutCount = problems.filter(({ kind }) => kind === 'timeout').length;
@@ -67,15 +71,29 @@ export async function refreshDeployments(
     const canCheck =
       plan === firstCheck || (cycle.hasSpareRequests() && timeoutCount < MAX_TIMEOUT_COUNT);
     const checksHistory = plan.checksHistory && canCheck;
-    const check = await refreshAppDeployments(cycle, { ...plan, checksHistory });
+    const { check, update } = await readAppDeployments(cycle, { ...plan, checksHistory });
+    if (update) updates.push(update);
     if (check.status === 'postponed') return;
     cycle.memory.historyAttemptedAt.set(plan.appUuid, toTimestamp(cycle.getStartTimeMs()));
     if (check.status === 'failed') problems.push(check.problem);
     else checkedUuids.add(plan.appUuid);
   }
 
-  // Limiting whole apps lets each be finished and committed before the next one starts.
+  function commitUpdates(): void {
+    const nowMs = cycle.getStartTimeMs();
+    cycle.commit((monitor) =>
+      updates.splice(0).reduce((next, update) => applyDeployments(next, update, nowMs), monitor),
+    );
+  }
+
+  // Limiting whole apps lets each be finished before the next one starts.
   const limitConcurrency = pLimit(MAX_CONCURRENT_REQUESTS);
-  await Promise.all(plans.map((plan) => limitConcurrency(refreshApp, plan)));
+  const commitTimer = setInterval(commitUpdates, COMMIT_INTERVAL_MS);
+  try {
+    await Promise.all(plans.map((plan) => limitConcurrency(refreshApp, plan)));
+  } finally {
+    clearInterval(commitTimer);
+  }
+  commitUpdates();
   return { checkedUuids, problem: checkedUuids.size === 0 ? (problems[0] ?? null) : null };
 }

@@ -1,5 +1,5 @@
 import { untrackDeployment } from '@/domain/monitor/active-deployments';
-import { applyDeployments } from '@/domain/monitor/apply-deployments';
+import type { AppDeploymentUpdate } from '@/domain/monitor/apply-deployments';
 import { mayCleanupHideDeployments } from '@/domain/monitor/history-schedule';
 import { hasErrorKind, toServerProblem } from '@/domain/server-problems';
 import type { DeploymentObservation } from '@/types/deployment';
@@ -74,13 +74,13 @@ async function checkHistory(cycle: PollCycle, appUuid: string): Promise<HistoryC
 }
 
 /**
- * Reads one app's deployments and commits them together, so that a failure and the deployment
+ * Reads one app's deployments into one update, so that a failure and the deployment
  * that has fixed it are seen at once.
  */
-export async function refreshAppDeployments(
+export async function readAppDeployments(
   cycle: PollCycle,
   { appUuid, deploymentUuids, checksHistory, haveDeploymentsEnded }: AppRefreshPlan,
-): Promise<HistoryCheck> {
+): Promise<{ check: HistoryCheck; update: AppDeploymentUpdate | null }> {
   const tracked: DeploymentObservation[] = [];
   for (const uuid of deploymentUuids) {
     const observation = await readTrackedDeployment(cycle, uuid, haveDeploymentsEnded);
@@ -95,10 +95,7 @@ export async function refreshAppDeployments(
     [...tracked, ...(history?.observations ?? [])].map((item) => [item.deployment.uuid, item]),
   );
 
-  if (history || observationsByUuid.size > 0) {
-    const observations = [...observationsByUuid.values()];
-    const update = { serverId: cycle.serverId, appUuid, observations, history };
-    cycle.commit((monitor) => applyDeployments(monitor, update, cycle.getStartTimeMs()));
-  }
-  return check;
+  const observations = [...observationsByUuid.values()];
+  if (!history && observations.length === 0) return { check, update: null };
+  return { check, update: { serverId: cycle.serverId, appUuid, observations, history } };
 }
