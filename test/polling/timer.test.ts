@@ -10,7 +10,7 @@ async function startTimer(pollSeconds: number) {
   const watch = await watchMonitor();
   watch.services.preferences.setPreference('pollSeconds', pollSeconds);
   const stop = watch.services.start();
-  await watch.services.polling.waitUntilIdle();
+  await jest.advanceTimersByTimeAsync(0);
   watch.fake.clearRequests();
   return { ...watch, stop, countCycles: () => countRequests(watch.fake, '/deployments') };
 }
