@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -24,7 +24,7 @@ export type LogBlockProps = {
 const MIN_DIGIT_COUNT = 3;
 
 /** One item of the list. Its lines are keyed by position, so they are recycled along with it. */
-export function LogBlock({
+export const LogBlock = memo(function LogBlock({
   blockIndex,
   document,
   options,
@@ -62,7 +62,7 @@ export function LogBlock({
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lastBlock: { paddingBottom: SPACING.md },

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { ROWS_PER_BLOCK } from '@/hooks/log-scroll/list-position';
+import { getBlockIndex, ROWS_PER_BLOCK } from '@/hooks/log-scroll/list-position';
 import type { LogScroll } from '@/hooks/log-scroll/use-log-scroll';
 
 import { LogBlock, type LogBlockProps } from './log-block';
@@ -11,6 +11,14 @@ import { LogBlock, type LogBlockProps } from './log-block';
 type LogListProps = Omit<LogBlockProps, 'blockIndex' | 'target' | 'onTargetLayout'> & {
   scroll: LogScroll;
 };
+
+/** Null for every other block, so a jump renders only the blocks that it changes. */
+function keepInBlock<Position extends { rowIndex: number }>(
+  position: Position | null,
+  blockIndex: number,
+): Position | null {
+  return position && getBlockIndex(position) === blockIndex ? position : null;
+}
 
 export function LogList({
   document,
@@ -33,9 +41,9 @@ export function LogList({
         document={document}
         options={options}
         searchResult={searchResult}
-        currentMatch={currentMatch}
+        currentMatch={keepInBlock(currentMatch, item)}
         causeRowIndex={causeRowIndex}
-        target={target}
+        target={keepInBlock(target, item)}
         onTargetLayout={onTargetLayout}
         onCopyLine={onCopyLine}
       />

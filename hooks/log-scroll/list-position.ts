@@ -27,7 +27,7 @@ export interface ScrollTarget {
 
 export type ScrollMode = 'following' | 'detached' | ScrollTarget;
 
-function getBlockIndex({ rowIndex }: ScrollTarget): number {
+export function getBlockIndex({ rowIndex }: Pick<ScrollTarget, 'rowIndex'>): number {
   return Math.floor(rowIndex / ROWS_PER_BLOCK);
 }
 

@@ -1,0 +1,115 @@
+import { openPreview } from './preview';
+
+const LINE_COUNT = 60_000;
+
+let preview: Awaited<ReturnType<typeof openPreview>>;
+
+/** Runs in the page. Line n starts with `line-n;`, and the lines differ widely in height. */
+async function openStreamingLog(lineCount: number) {
+  const { fakeCoolify, services } = globalThis.pierlight;
+  const formatLine = (number: number) =>
+    `line-${number};${' word'.repeat(Math.floor(number / 1000) % 3 === 1 ? number % 40 : number % 3)}`;
+  const logEntries = Array.from({ length: lineCount / 10 }, (_, index) =>
+    [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map((offset) => formatLine(index * 10 + offset)).join('\n'),
+  );
+  const { uuid, appUuid } = fakeCoolify.startDeployment('billing-api', { logEntries });
+  globalThis.appendLines = (lines: string[]) => fakeCoolify.appendLog(uuid, lines);
+
+  await services.initialize();
+  const credentials = { origin: fakeCoolify.baseUrl, token: fakeCoolify.token, extraHeaders: [] };
+  const serverId = await services.servers.saveServer({ name: 'Production', credentials });
+  await services.polling.waitUntilIdle();
+  location.hash = `pierlight://servers/${serverId}/resources/${appUuid}/deployments/${uuid}`;
+}
+
+/** Waits until a line that starts with `text` begins inside the list's viewport. */
+async function waitUntilInView(text: string) {
+  await preview.page.waitForFunction((prefix) => {
+    const list = document.querySelector('[data-testid="log-list"]');
+    if (!list) return false;
+    const { top, bottom } = list.getBoundingClientRect();
+    return [...list.querySelectorAll('[dir]')].some((element) => {
+      const lineTop = element.getBoundingClientRect().top;
+      return element.textContent.startsWith(prefix) && lineTop >= top && lineTop < bottom;
+    });
+  }, text);
+}
+
+function appendLines(lines: string[]) {
+  return preview.page.evaluate((newLines) => globalThis.appendLines(newLines), lines);
+}
+
+function search(query: string) {
+  return preview.page.getByRole('searchbox', { name: 'Search log' }).fill(query);
+}
+
+function getButton(name: string) {
+  return preview.page.getByRole('button', { name });
+}
+
+function readCentreText() {
+  return preview.page.evaluate(() => document.elementFromPoint(200, 400).textContent);
+}
+
+beforeEach(async () => {
+  preview = await openPreview();
+  await preview.page.waitForFunction(() => globalThis.pierlight);
+  await preview.page.evaluate(openStreamingLog, LINE_COUNT);
+  await waitUntilInView(`line-${LINE_COUNT};`);
+});
+
+afterEach(async () => {
+  await preview.close();
+  expect(preview.pageErrors).toEqual([]);
+});
+
+it('follows the end as lines arrive', async () => {
+  await appendLines(Array.from({ length: 3000 }, (_, index) => `new-${index + 1};`));
+  await waitUntilInView('new-3000;');
+  expect(await getButton('Go to end').count()).toBe(0);
+});
+
+it('stays where the user has scrolled, until the button returns to the end', async () => {
+  const { page } = preview;
+  const list = page.getByTestId('log-list');
+  await list.hover();
+  await page.mouse.wheel(0, -1500);
+  await getButton('Go to end').waitFor();
+  await appendLines(['Rolling update started.']);
+  const expectedText = await readCentreText();
+
+  // The header shows the new line's phase once it has arrived.
+  await page.getByText('Starting', { exact: true }).last().waitFor();
+  expect(await readCentreText()).toBe(expectedText);
+
+  await getButton('Go to end').click();
+  await waitUntilInView('Rolling update started.');
+});
+
+it('scrolls to the first line with only a few lines rendered', async () => {
+  const list = preview.page.getByTestId('log-list');
+  await list.evaluate((element) => (element.scrollTop = 0));
+  await waitUntilInView('line-1;');
+  expect(await list.getByText(/^line-/).count()).toBeLessThan(400);
+});
+
+it('jumps to matches that are far apart', async () => {
+  for (const lineNumber of [7, 31_039, 1_480, 59_001, 16_520, 44_444]) {
+    await search(`LINE-${lineNumber};`);
+    await waitUntilInView(`line-${lineNumber};`);
+    const currentMatch = preview.page.getByTestId('log-currentMatch');
+    expect(await currentMatch.textContent()).toBe(`line-${lineNumber};`);
+  }
+});
+
+it('counts the matches that arrive, and wraps around to the last one', async () => {
+  const { page } = preview;
+  await search('0000;');
+  await page.getByText('1/6', { exact: true }).waitFor();
+  await appendLines(['new-70000;']);
+  await page.getByText('1/7', { exact: true }).waitFor();
+
+  await getButton('Previous match').click();
+  await waitUntilInView('new-70000;');
+  expect(await page.getByText('7/7', { exact: true }).count()).toBe(1);
+});
