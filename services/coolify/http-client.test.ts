@@ -72,6 +72,15 @@ describe('a 403', () => {
     expect(requests).toHaveLength(1);
   });
 
+  it('is not remembered for an action', async () => {
+    const { client, requests } = createRefusedClient('missing_ability');
+
+    await client.redeploy('a1', { skipBuildCache: false }).catch(ignoreError);
+    await client.redeploy('a1', { skipBuildCache: false }).catch(ignoreError);
+
+    expect(requests).toHaveLength(2);
+  });
+
   it('leaves other routes open', async () => {
     const { client, requests } = createRefusedClient('policy_denied');
 

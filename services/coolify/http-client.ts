@@ -86,7 +86,8 @@ function readMetadata(response: ReceivedResponse | null): ResponseMetadata {
 export function createHttpClient(fetch: Fetch, credentials: Credentials): HttpClient {
   const instance = createAxios(fetch, credentials);
   const summarize = createSummarizer(credentials);
-  // Coolify locks a token after 30 refusals in a minute, so a refused route is not requested again.
+  // Coolify locks a token after 30 refusals in a minute, so a refused GET is not sent again.
+  // A POST is: the user confirms each one, and can have edited the token's abilities since.
   const refusalsByRoute = new Map<string, ServerProblem>();
   let rateLimit: ServerProblem | null = null;
   let latestResponse: ReceivedResponse | null = null;
@@ -102,13 +103,6 @@ export function createHttpClient(fetch: Fetch, credentials: Credentials): HttpCl
     if (!credentials.origin.startsWith('https://')) return { kind: 'insecureUrl' };
     if (rateLimit && isRateLimited()) return rateLimit;
     return refusalsByRoute.get(route);
-  }
-
-  function rememberProblem(route: string, problem: ServerProblem): void {
-    if (problem.kind === 'rateLimited') rateLimit = problem;
-    if (problem.kind === 'missingAbility' || problem.kind === 'forbidden') {
-      refusalsByRoute.set(route, problem);
-    }
   }
 
   async function requestText({ method, path, params, data }: ApiRequest): Promise<string> {
@@ -128,7 +122,9 @@ export function createHttpClient(fetch: Fetch, credentials: Credentials): HttpCl
     latestResponse = { ...response, text: '' };
     const problem = findResponseProblem(response, summarize);
     if (problem === null) return response.text;
-    rememberProblem(route, problem);
+    if (problem.kind === 'rateLimited') rateLimit = problem;
+    const isRefusal = problem.kind === 'missingAbility' || problem.kind === 'forbidden';
+    if (isRefusal && method === 'GET') refusalsByRoute.set(route, problem);
     throw new ServerError(problem);
   }
 
