@@ -13,14 +13,22 @@ const hostSchema = z.object({ name: optionalTextSchema }).nullable().catch(null)
 
 const containerRowSchema = z.object({
   name: z.string(),
+  /** The name that the user gave it, which Coolify's dashboard shows. */
+  human_name: optionalTextSchema,
   status: z.string().catch(''),
   fqdn: optionalTextSchema,
   exclude_from_status: flagSchema,
+  restart_limit_reached: flagSchema,
+  is_removed_from_compose: flagSchema,
 });
+
+/** Coolify keeps the row of a container that was removed from the Compose file. */
 const containerRowsSchema = z
   .array(z.unknown())
   .catch([])
-  .transform((rows) => parseRows(containerRowSchema, rows));
+  .transform((rows) =>
+    parseRows(containerRowSchema, rows).filter((row) => !row.is_removed_from_compose),
+  );
 
 /** Only `uuid` is required, because a row that is left out reads as a deleted resource. */
 const resourceRowSchema = z.object({
@@ -88,7 +96,11 @@ function hasKnownHealthCheck(row: ResourceRow, kind: ResourceKind): boolean {
 /** An unreachable host sets its resources to `exited`, and an excluded container may exit. */
 function isCrashRecorded(row: ResourceRow): boolean {
   if (!row.server_status || row.status.endsWith(':excluded')) return false;
-  return row.restart_limit_reached || row.container_present;
+  // A service records the restart limit on its containers.
+  const hasCrashedContainer = row.applications.some(
+    (container) => container.restart_limit_reached && !container.exclude_from_status,
+  );
+  return row.restart_limit_reached || row.container_present || hasCrashedContainer;
 }
 
 function toResource(row: ResourceRow, kind: ResourceKind, version: string): ResourceDetails {
@@ -107,7 +119,7 @@ function toResource(row: ResourceRow, kind: ResourceKind, version: string): Reso
     buildPack: row.build_pack,
     siteUrl: findSiteUrl(row),
     containers: [...row.applications, ...row.databases].map((container) => ({
-      name: container.name,
+      name: container.human_name ?? container.name,
       ...parseContainerStatus(
         container.exclude_from_status ? `${container.status}:excluded` : container.status,
         isUnhealthyMeasured,
