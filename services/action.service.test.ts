@@ -36,6 +36,7 @@ describe('sending', () => {
     'lostResponse',
     'stalledBody',
     'truncatedBody',
+    'htmlPage',
   ] as const)('reports an unknown result after the fault %s, and does not retry', async (type) => {
     const { fake, runAction, getPendingAction } = await launchActions();
     fake.failNextRequest({ type }, '/stop');
@@ -110,6 +111,17 @@ describe('notifications', () => {
     await pollAfter(services);
 
     expect(getNotificationTitles(device)).toEqual([]);
+  });
+
+  it("are sent for someone else's stop after the user's restart was not queued", async () => {
+    const fake = createActionFake({ version: '4.3', queueLimit: 0 });
+    const { device, services, runAction } = await launchActions(fake);
+    await runAction('api', { type: 'restart' });
+
+    fake.setStatus('api', 'exited:unhealthy');
+    await pollAfter(services);
+
+    expect(getNotificationTitles(device)).toEqual([expect.stringMatching(/api.*stopped/)]);
   });
 
   it("are sent for someone else's stop after the user's was refused", async () => {

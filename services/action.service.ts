@@ -11,7 +11,11 @@ import { toTimestamp } from '@/utils/timestamp';
 
 import { createDeploymentFollower } from './actions/deployment-follower';
 import { followContainers } from './actions/follow-containers';
-import { type ActionDependencies, createResourceWaiter } from './actions/resource-waiter';
+import {
+  type ActionDependencies,
+  createResourceWaiter,
+  createServerChangeCheck,
+} from './actions/resource-waiter';
 import { sendAction, type SentAction } from './actions/send-action';
 
 export interface ActionService {
@@ -71,7 +75,8 @@ export function createActionService(dependencies: ActionDependencies): ActionSer
       { kind, uuid: resourceUuid },
       action,
     );
-    if (sent.result.type === 'refused') setUserActionAt(reference, previousAt);
+    const hasNoEffect = sent.result.type === 'refused' || sent.result.type === 'notQueued';
+    if (hasNoEffect) setUserActionAt(reference, previousAt);
     return sent;
   }
 
@@ -112,9 +117,10 @@ export function createActionService(dependencies: ActionDependencies): ActionSer
         return { result: { type: 'busy' }, outcome: Promise.resolve(null) };
       }
       pendingActions.setState({ [getResourceKey(reference)]: action });
+      const hasServerChanged = createServerChangeCheck(store, serverId);
       const sending = sendAsUserAction(reference, kind, action);
       const outcome = sending
-        .then((sent) => followAction(reference, action, sent))
+        .then((sent) => (hasServerChanged() ? null : followAction(reference, action, sent)))
         .finally(() => clearPendingAction(reference, action));
       return { result: (await sending).result, outcome };
     },

@@ -24,6 +24,11 @@ export function isRunning({ containerState }: Resource): boolean {
   return containerState === 'running';
 }
 
+/** Coolify reports every resource of an unreachable host as exited, stopped or not. */
+function isStopConfirmed(resource: Resource): boolean {
+  return resource.isHostReachable && isStopped(resource);
+}
+
 function toOutcome(waitResult: WaitResult, actionType: ContainerActionType): ActionOutcome | null {
   if (waitResult === 'removed') return null;
   return { type: waitResult === 'met' ? 'statusReached' : 'statusTimedOut', actionType };
@@ -33,7 +38,7 @@ function toOutcome(waitResult: WaitResult, actionType: ContainerActionType): Act
 export async function followContainers(options: FollowOptions): Promise<ActionOutcome | null> {
   const { reference, actionType, waitUntil, onStatusChange, isSuperseded } = options;
   if (actionType === 'stop') {
-    return toOutcome(await waitUntil(reference, isStopped, STATUS_TIMEOUT_MS), actionType);
+    return toOutcome(await waitUntil(reference, isStopConfirmed, STATUS_TIMEOUT_MS), actionType);
   }
 
   const onsetResult = await (actionType === 'start'

@@ -22,7 +22,7 @@ export interface ActionDependencies {
   polling: PollService;
 }
 
-/** `removed` means that the resource or its server is no longer shown. */
+/** `removed` means that the resource or its server is no longer shown, or has another address. */
 export type WaitResult = 'met' | 'timeout' | 'removed';
 
 /** Polls until `isMet` returns true or `timeoutMs` has passed, also while polling is off. */
@@ -31,6 +31,13 @@ export type WaitUntil = (
   isMet: (resource: Resource, monitor: Monitor) => boolean,
   timeoutMs: number,
 ) => Promise<WaitResult>;
+
+/** Returns a check that is true once the server is no longer shown, or has another address. */
+export function createServerChangeCheck(store: AppStore, serverId: string): () => boolean {
+  const getBaseUrl = (): string | undefined => selectServer(store.getState(), serverId)?.baseUrl;
+  const baseUrl = getBaseUrl();
+  return () => baseUrl === undefined || getBaseUrl() !== baseUrl;
+}
 
 export function createResourceWaiter({
   store,
@@ -54,14 +61,16 @@ export function createResourceWaiter({
   }
 
   return async (reference, isMet, timeoutMs) => {
-    const deadlineMs = Date.now() + timeoutMs;
+    const startedAtMs = Date.now();
+    const hasServerChanged = createServerChangeCheck(store, reference.serverId);
     while (true) {
       const state = store.getState();
       const resource = selectResource(state, reference);
       const monitor = state.monitors[reference.serverId];
-      if (!resource || !monitor || !selectServer(state, reference.serverId)) return 'removed';
+      if (!resource || !monitor || hasServerChanged()) return 'removed';
       if (isMet(resource, monitor)) return 'met';
-      if (Date.now() >= deadlineMs) return 'timeout';
+      // The difference is negative after the device clock was set back.
+      if (Math.abs(Date.now() - startedAtMs) >= timeoutMs) return 'timeout';
       await waitForRefresh(reference);
     }
   };

@@ -16,6 +16,7 @@ const UNKNOWN_RESULT_KINDS: ServerErrorKind[] = [
   'network',
   'serverFailure',
   'malformedResponse',
+  'notCoolify',
   'tooLarge',
 ];
 

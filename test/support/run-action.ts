@@ -7,6 +7,7 @@ import { getResourceKey } from '@/domain/resource-key';
 import { selectResource } from '@/store/selectors';
 import type { Action } from '@/types/action';
 
+import type { TestDevice } from './test-device';
 import { watchServer } from './watch-server';
 
 export const OLD_COMMIT = 'a1b2c3d'.padEnd(40, '0');
@@ -34,8 +35,8 @@ export function getPostRequests(fake: FakeCoolify) {
 }
 
 /** Launches the services without the poll timer, so only an action's own tracking polls. */
-export async function launchActions(fake = createActionFake()) {
-  const { services, serverId, device } = await watchServer(fake);
+export async function launchActions(fake = createActionFake(), testDevice?: TestDevice) {
+  const { services, serverId, device } = await watchServer(fake, testDevice);
   fake.clearRequests();
 
   function getResource(resourceUuid: string) {
