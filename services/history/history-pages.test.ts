@@ -3,6 +3,7 @@ import type { Fault } from '@/dev/fake-coolify/faults';
 import { FAKE_VERSIONS } from '@/dev/fake-coolify/versions';
 import { installFakeClock } from '@/test/support/fake-clock';
 import { createHistoryFake, getRowRequests, launchHistory } from '@/test/support/watch-history';
+import { pollAfter } from '@/test/support/watch-server';
 
 installFakeClock();
 
@@ -31,6 +32,19 @@ it('has the first page while the second is under way', async () => {
   await openHistory();
 
   expect(getUuids()).toHaveLength(5);
+});
+
+it('loses no row when a deployment starts between two pages', async () => {
+  const { fake, services, openHistory, getUuids } = await launchHistory(createHistoryFake(7));
+  fake.setFault(({ query }) => (query.skip === '0' ? { type: 'delay', durationMs: 1000 } : null));
+  await openHistory();
+  fake.setFault(null);
+
+  fake.startDeployment('api');
+  await pollAfter(services, 1000);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getUuids()).toHaveLength(8);
 });
 
 it('reads one row at a time after a timeout', async () => {

@@ -9,6 +9,8 @@ interface Page {
   deployments: Deployment[];
   /** The index after the page's last row. */
   endIndex: number;
+  /** The server's row count when it sent the page. Null for an oversized page. */
+  totalCount: number | null;
   /** The page is one row that exceeds the response size limit, and `deployments` is empty. */
   isOversized: boolean;
 }
@@ -32,16 +34,16 @@ export async function readPages(options: PageOptions): Promise<void> {
   while (skip < endIndex && shouldContinue()) {
     const take = Math.min(pageSize, endIndex - skip);
     try {
-      const { rows } = await client.listDeployments(appUuid, { skip, take });
+      const { rows, totalCount } = await client.listDeployments(appUuid, { skip, take });
       skip += take;
       const deployments = rows.map(({ deployment }) => deployment);
-      onPage({ deployments, endIndex: skip, isOversized: false });
+      onPage({ deployments, endIndex: skip, totalCount, isOversized: false });
     } catch (error) {
       if (take > 1 && hasErrorKind(error, 'timeout', 'tooLarge')) {
         pageSize = 1;
       } else if (hasErrorKind(error, 'tooLarge')) {
         skip += 1;
-        onPage({ deployments: [], endIndex: skip, isOversized: true });
+        onPage({ deployments: [], endIndex: skip, totalCount: null, isOversized: true });
       } else {
         throw error;
       }

@@ -89,9 +89,11 @@ async function readOlderRows(update: HistoryUpdate): Promise<void> {
     endIndex: rows.readCount + countUnreadRows(rows),
     onPage(page) {
       const { deployments, oversizedCount } = update.getRows();
+      // A row that was added since the count has moved the others down. The next update adds it.
+      const addedCount = Math.max(0, (page.totalCount ?? 0) - (rows.totalCount ?? 0));
       update.setRows({
         deployments: mergeDeployments(deployments, page.deployments),
-        readCount: page.endIndex,
+        readCount: page.endIndex - addedCount,
         oversizedCount: oversizedCount + Number(page.isOversized),
       });
     },
