@@ -110,7 +110,14 @@ const config: ExpoConfig = {
   plugins: [
     '@bacons/apple-targets',
     'expo-background-task',
-    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] } }],
+    [
+      'expo-build-properties',
+      {
+        android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] },
+        // An app that is built with Xcode 27 terminates at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
     ['expo-quick-actions', { androidIcons: androidQuickActionIcons }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -127,6 +134,7 @@ const config: ExpoConfig = {
     './plugins/with-known-regions',
     './plugins/with-network-security-config',
     './plugins/with-notification-icon',
+    './plugins/with-scene-lifecycle',
   ],
 };
 

@@ -33,7 +33,8 @@ async function loadLibrary(onOpen: (url: string) => void): Promise<QuickActionsL
 /**
  * Android also starts the app without an activity, for background refresh and the widget. The
  * library reads the launching action only once, when it is imported, and `setItems` throws without
- * an activity. So on Android both wait for the foreground.
+ * an activity. So on Android both wait for the foreground. On iOS an action arrives as a link
+ * instead, through `native/ios/SceneLifecycle.swift`.
  */
 export function createQuickActions(lifecycle: AppLifecycle): QuickActions {
   const openedUrls = createEventQueue<string>();

@@ -6,10 +6,19 @@ const WEB_URL_PATTERN = /^https?:\/\//i;
 
 export function createUrlHandler(): UrlHandler {
   return {
-    getInitialUrl: Linking.getInitialURL,
+    // Not getInitialURL, which is null on iOS when background refresh has started the process.
+    async getInitialUrl() {
+      const url = Linking.getLinkingURL();
+      // The screens can mount again in the same process, and must not reopen a delivered link.
+      Linking.clearInitialURL();
+      return url;
+    },
 
     onUrl(listener) {
-      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        Linking.clearInitialURL();
+        listener(url);
+      });
       return () => subscription.remove();
     },
 

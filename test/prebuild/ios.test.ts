@@ -48,6 +48,28 @@ describe('app target', () => {
   });
 });
 
+describe('scene life cycle', () => {
+  const appDelegate = readText('ios/Pierlight/AppDelegate.swift');
+
+  it('is adopted, as Xcode 27 requires', () => {
+    expect(readPlist('ios/Pierlight/Info.plist').UIApplicationSceneManifest).toMatchObject({
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+      },
+    });
+  });
+
+  it.each(['scheduleHeadlessStart', 'openQuickAction'])(
+    'has the app delegate call %s of SceneLifecycle.swift',
+    (methodName) => {
+      expect(appDelegate).toContain(`${methodName}(`);
+      expect(readText('native/ios/SceneLifecycle.swift')).toContain(`  func ${methodName}(`);
+    },
+  );
+});
+
 describe('entitlements', () => {
   const entitlements = readPlist('ios/Pierlight/Pierlight.entitlements');
 
