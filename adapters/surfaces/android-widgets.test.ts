@@ -1,5 +1,5 @@
 import { ANDROID_WIDGET_NAME } from '@/constants/android-resources';
-import { COLORS } from '@/constants/theme';
+import { COLORS, TYPOGRAPHY } from '@/constants/theme';
 import { HOUR_MS } from '@/constants/time';
 import { installFakeClock } from '@/test/support/fake-clock';
 import { createSurfaceDevice, watchSurfaces } from '@/test/support/surface-device';
@@ -15,7 +15,7 @@ interface WidgetTree {
 }
 
 /** Mocks only the native module, so that the library itself builds the tree from the JSX. */
-function loadAdapter(platform: 'android' | 'ios', size = WIDE_SIZE) {
+function loadAdapter(platform: 'android' | 'ios', size = WIDE_SIZE, fontScale = 1) {
   const widgetInfo = { widgetName: ANDROID_WIDGET_NAME, widgetId: 1, ...size };
   const drawWidgetById = jest.fn();
   const registerHeadlessTask = jest.fn();
@@ -24,6 +24,7 @@ function loadAdapter(platform: 'android' | 'ios', size = WIDE_SIZE) {
   jest.doMock('react-native', () => ({
     AppRegistry: { registerHeadlessTask },
     NativeModules: platform === 'android' ? { AndroidWidget } : {},
+    PixelRatio: { getFontScale: () => fontScale },
     Platform: { OS: platform },
     StyleSheet: { create: (styles) => styles },
   }));
@@ -35,8 +36,8 @@ function loadAdapter(platform: 'android' | 'ios', size = WIDE_SIZE) {
   };
 }
 
-async function drawSnapshot(snapshot: WidgetSnapshot, size = WIDE_SIZE) {
-  const { createAndroidWidgets, drawWidgetById } = loadAdapter('android', size);
+async function drawSnapshot(snapshot: WidgetSnapshot, size = WIDE_SIZE, fontScale = 1) {
+  const { createAndroidWidgets, drawWidgetById } = loadAdapter('android', size, fontScale);
   await createAndroidWidgets().showSnapshot(snapshot);
   return drawWidgetById.mock.calls[0][0] as Record<'light' | 'dark', WidgetTree>;
 }
@@ -99,13 +100,28 @@ describe('showSnapshot', () => {
     expect(collectProp(trees[scheme], 'color')).toContain(COLORS[scheme].accent);
   });
 
-  it('links the widget and its deploy row', async () => {
+  it.each([
+    [1.1, 1.1],
+    [2, 1.15],
+  ])(
+    'draws text at a system font scale of %d with a scale of %d',
+    async (fontScale, expectedScale) => {
+      const { light } = await drawSnapshot(await createDeployingSnapshot(), WIDE_SIZE, fontScale);
+
+      expect(collectProp(light, 'fontSize')[0]).toBe(
+        TYPOGRAPHY.bodyStrong.fontSize * expectedScale,
+      );
+      expect(collectProp(light, 'allowFontScaling')).not.toContain(true);
+    },
+  );
+
+  it('has a single link, because a second one can cancel the first', async () => {
     const snapshot = await createDeployingSnapshot();
-    const [{ url, deploy }] = snapshot.entries;
+    const [{ url }] = snapshot.entries;
 
     const { light } = await drawSnapshot(snapshot);
 
-    expect(collectProp(light, 'clickActionData')).toEqual([{ uri: url }, { uri: deploy?.url }]);
+    expect(collectProp(light, 'clickActionData')).toEqual([{ uri: url }]);
   });
 
   it('describes the bitmap to a screen reader', async () => {

@@ -3,16 +3,8 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import { SIZES, SPACING, type ThemeColors } from '@/constants/theme';
 import type { WidgetDeploy } from '@/types/widget-snapshot';
-import { joinLabels } from '@/utils/join-labels';
 
-import {
-  FILL_ROW,
-  getHexColor,
-  getLinkProps,
-  ROW,
-  StatusIcon,
-  WidgetText,
-} from './widget-elements';
+import { FILL_ROW, getHexColor, ROW, StatusIcon, WidgetText } from './widget-elements';
 
 type DeployProps = {
   deploy: WidgetDeploy;
@@ -37,12 +29,10 @@ export function DeployLabel({ deploy, colors }: DeployProps): ReactElement {
   );
 }
 
-/** Opens the deployment's log. It reaches the widget's lower edge, to be large enough to tap. */
+/** Reaches the widget's lower edge. */
 export function DeployRow({ deploy, colors }: DeployProps): ReactElement {
-  const { name, status, time, url } = deploy;
   return (
     <FlexWidget
-      {...getLinkProps(url, joinLabels(name, status, time))}
       style={{
         ...ROW,
         height: SIZES.touchTarget,
@@ -53,7 +43,11 @@ export function DeployRow({ deploy, colors }: DeployProps): ReactElement {
       <FlexWidget style={FILL_ROW}>
         <DeployLabel deploy={deploy} colors={colors} />
       </FlexWidget>
-      <WidgetText text={time} variant="footnote" color={getHexColor(colors, 'textSecondary')} />
+      <WidgetText
+        text={deploy.time}
+        variant="footnote"
+        color={getHexColor(colors, 'textSecondary')}
+      />
     </FlexWidget>
   );
 }

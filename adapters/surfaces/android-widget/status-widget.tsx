@@ -9,7 +9,6 @@ import {
   FILL_COLUMN,
   FILL_ROW,
   getHexColor,
-  getLinkProps,
   getToneColor,
   ROW,
   StatusIcon,
@@ -130,7 +129,11 @@ export function StatusWidget({ entry: fullEntry, colors, size }: StatusWidgetPro
   const entry = size.height >= MIN_FULL_HEIGHT ? fullEntry : { ...fullEntry, deploy: null };
   return (
     <FlexWidget
-      {...getLinkProps(entry.url, entry.accessibilityLabel)}
+      // The only link. The library derives a link's request code from the current millisecond, so a
+      // second link that is registered in the same millisecond would cancel this one.
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: entry.url }}
+      accessibilityLabel={entry.accessibilityLabel}
       style={{
         width: 'match_parent',
         height: 'match_parent',

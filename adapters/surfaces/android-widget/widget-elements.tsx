@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import {
-  type ClickActionProps,
   type FlexWidgetStyle,
   type HexColor,
   SvgWidget,
@@ -39,6 +39,8 @@ export const ROW: FlexWidgetStyle = {
 export const FILL_ROW: FlexWidgetStyle = { flex: 1, width: 0 };
 export const FILL_COLUMN: FlexWidgetStyle = { flex: 1, height: 0, width: 'match_parent' };
 
+/** A widget cannot scroll, so larger text would be cut off. */
+const MAX_FONT_SCALE = 1.15;
 const ICON_SIZE = 16;
 const CIRCLE_PATH = 'M12 2a10 10 0 1 0 0 20a10 10 0 1 0 0-20';
 
@@ -63,15 +65,20 @@ export function getToneColor(colors: ThemeColors, tone: Tone, neutralName: Color
   return getHexColor(colors, tone === 'neutral' ? neutralName : TONES[tone].foreground);
 }
 
-export function getLinkProps(uri: string, accessibilityLabel: string): ClickActionProps {
-  return { clickAction: 'OPEN_URI', clickActionData: { uri }, accessibilityLabel };
-}
-
 export function WidgetText({ text, variant, color, maxLines = 1 }: WidgetTextProps): ReactElement {
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   // The library finds a font by its file name in assets/fonts.
-  const style = { color, fontSize, fontFamily: fontFamily.toLowerCase() };
-  return <TextWidget text={text} maxLines={maxLines} truncate="END" style={style} />;
+  const style = { color, fontSize: fontSize * fontScale, fontFamily: fontFamily.toLowerCase() };
+  return (
+    <TextWidget
+      text={text}
+      maxLines={maxLines}
+      truncate="END"
+      allowFontScaling={false}
+      style={style}
+    />
+  );
 }
 
 export function StatusIcon({ appearance, colors }: StatusIconProps): ReactElement {
