@@ -55,6 +55,7 @@ export function TabNavigator(): ReactElement {
         tabBarLabelStyle: TYPOGRAPHY.tabLabel,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, elevation: 0 },
         tabBarBadgeStyle: {
+          end: -8,
           fontFamily: FONTS.bold,
           fontSize: TYPOGRAPHY.tabLabel.fontSize,
           color: colors.onFill,

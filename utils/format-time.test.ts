@@ -13,13 +13,13 @@ it.each([
 });
 
 it.each([
-  [-5000, 'en', 'just now'],
-  [4 * MINUTE_MS, 'en', '4 min ago'],
-  [30 * HOUR_MS, 'en', '1 day ago'],
-  [3 * DAY_MS, 'de', 'vor 3 Tagen'],
-  [31 * DAY_MS, 'de', 'vor 1 Monat'],
+  [-5000, 'en', 'now'],
+  [4 * MINUTE_MS, 'en', '4 min'],
+  [30 * HOUR_MS, 'en', '1 d'],
+  [3 * DAY_MS, 'de', '3 T.'],
+  [31 * DAY_MS, 'de', '1 Mon.'],
 ])('formats an age of %d ms in %s as "%s"', (ageMs, language, expectedText) => {
-  expect(formatAge(ageMs, 'ago', createTestLocale(language).t)).toBe(expectedText);
+  expect(formatAge(ageMs, createTestLocale(language).t)).toBe(expectedText);
 });
 
 describe('formatClockTime', () => {

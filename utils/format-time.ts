@@ -19,11 +19,11 @@ const AGE_UNITS = [
   { name: 'minutes', durationMs: MINUTE_MS },
 ] as const;
 
-/** `short` gives "4 min", and `ago` gives "4 min ago". */
-export function formatAge(ageMs: number, style: 'short' | 'ago', t: TFunction): string {
+/** "4 min", in the largest unit that fits. */
+export function formatAge(ageMs: number, t: TFunction): string {
   const unit = AGE_UNITS.find(({ durationMs }) => ageMs >= durationMs);
-  if (!unit) return t(`time.${style}.now`);
-  return t(`time.${style}.${unit.name}`, { count: Math.floor(ageMs / unit.durationMs) });
+  if (!unit) return t('time.now');
+  return t(`time.${unit.name}`, { count: Math.floor(ageMs / unit.durationMs) });
 }
 
 /** "1:24", or "2:01:24" from one hour. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ActionBar } from '@/components/actions/action-bar';
 import { ActionDialog } from '@/components/actions/action-dialog';
@@ -21,14 +21,21 @@ type ResourceDetailProps = {
   server: Server;
 };
 
+/** The scroll offset at which the large title is behind the header. */
+const TITLE_HIDDEN_OFFSET = 52;
+
 function ResourceDetail({ resource, server }: ResourceDetailProps): ReactElement {
   const history = useHistory(resource);
   const { refresh, isRefreshing } = useResourceRefresh(resource);
   const confirmation = useConfirmation(resource);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
   return (
     <Screen>
-      <DetailHeader resource={resource} />
+      <DetailHeader resource={resource} showsName={isTitleHidden} />
       <ScreenScrollView
+        onScroll={({ nativeEvent }) =>
+          setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
+        }
         refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
       >
         <DetailSummary resource={resource} server={server} history={history} />

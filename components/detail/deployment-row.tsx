@@ -63,7 +63,7 @@ export function DeploymentRow(props: DeploymentRowProps): ReactElement {
           {joinLabels(describeEnding(deployment, t), t(`detail.history.trigger.${trigger}`))}
         </>
       }
-      trailing={<AgeText serverId={serverId} timestamp={finishedAt ?? startedAt} format="short" />}
+      trailing={<AgeText serverId={serverId} timestamp={finishedAt ?? startedAt} />}
       onPress={onPress}
     />
   );

@@ -10,15 +10,18 @@ import type { Resource } from '@/types/resource';
 
 type DetailHeaderProps = {
   resource: Resource;
+  /** True once the large title has scrolled out of view. */
+  showsName: boolean;
 };
 
-export function DetailHeader({ resource }: DetailHeaderProps): ReactElement {
+export function DetailHeader({ resource, showsName }: DetailHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
   const { serverId, uuid: resourceUuid, kind, name, siteUrl } = resource;
   return (
     <ScreenHeader
+      title={showsName ? name : undefined}
       actions={
         <>
           {kind === 'application' && (

@@ -24,7 +24,7 @@ function describeClosure({ resolvedAt, deployment }: Incident, t: TFunction): st
   if (resolvedAt === null) return t('incidents.dismissed');
   const repairMs = getAgeMs(deployment.finishedAt ?? deployment.startedAt, Date.parse(resolvedAt));
   if (repairMs < MINUTE_MS) return t('incidents.fixed');
-  return t('incidents.fixedAfter', { duration: formatAge(repairMs, 'short', t) });
+  return t('incidents.fixedAfter', { duration: formatAge(repairMs, t) });
 }
 
 export function EarlierIncidentRow({
@@ -45,13 +45,10 @@ export function EarlierIncidentRow({
         <>
           <CommitText commit={deployment.commit} />
           {joinLabels(serverName, describePreview(deployment, t), describeClosure(incident, t))}
-          {' · '}
-          <AgeText
-            serverId={serverId}
-            timestamp={deployment.finishedAt ?? deployment.startedAt}
-            format="ago"
-          />
         </>
+      }
+      trailing={
+        <AgeText serverId={serverId} timestamp={deployment.finishedAt ?? deployment.startedAt} />
       }
       onPress={useOpenIncidentLog(incident)}
     />

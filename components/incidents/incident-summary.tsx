@@ -52,7 +52,6 @@ export function IncidentSummary({ group, serverName }: IncidentSummaryProps): Re
         <AgeText
           serverId={serverId}
           timestamp={deployment.finishedAt ?? deployment.startedAt}
-          format="short"
           style={styles.age}
         />
       </View>

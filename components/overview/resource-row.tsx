@@ -30,9 +30,7 @@ export const ResourceRow = memo(function ResourceRow({
   const { serverId, uuid: resourceUuid, status, lastDeployAt } = resource;
   const { icon, tone } = getStateAppearance(resource);
   const deployment = status === 'deploying' ? resource.activeDeployment : null;
-  const age = lastDeployAt !== null && (
-    <AgeText serverId={serverId} timestamp={lastDeployAt} format="short" />
-  );
+  const age = lastDeployAt !== null && <AgeText serverId={serverId} timestamp={lastDeployAt} />;
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} borderTone={deployment ? 'accent' : 'neutral'}>

@@ -35,7 +35,7 @@ function describeStatus(resource: Resource, t: TFunction): { label: string; note
   };
 }
 
-/** "Deploy failed · still running · Shop". Only the first part is coloured. */
+/** "Deploy failed · still up · Shop". Only the first part is coloured. */
 export function ResourceStatusText({ resource }: ResourceStatusTextProps): ReactElement {
   const { t } = useTranslation();
   const { tone } = getStateAppearance(resource);

@@ -12,13 +12,12 @@ import { getAgeMs } from '@/utils/timestamp';
 type AgeTextProps = AppTextProps & {
   serverId: string;
   timestamp: string;
-  format: 'short' | 'ago';
 };
 
 /** Keeps itself up to date, so the row around it does not render again. */
-export function AgeText({ serverId, timestamp, format, ...textProps }: AgeTextProps): ReactElement {
+export function AgeText({ serverId, timestamp, ...textProps }: AgeTextProps): ReactElement {
   const { t } = useTranslation();
-  const age = useServerClock(serverId, (nowMs) => formatAge(getAgeMs(timestamp, nowMs), format, t));
+  const age = useServerClock(serverId, (nowMs) => formatAge(getAgeMs(timestamp, nowMs), t));
   return (
     <AppText variant="secondary" color="textSecondary" {...textProps}>
       {age}

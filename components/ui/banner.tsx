@@ -34,9 +34,10 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  const inlineAction = message === undefined ? action : undefined;
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View style={styles.text}>
+      <View style={[styles.text, inlineAction && styles.textBesideAction]}>
         <View style={styles.titleRow}>
           <Icon name={icon} size={ICON_SIZE} color={foreground} />
           <AppText variant="secondaryStrong" color={foreground} style={styles.title}>
@@ -52,8 +53,8 @@ export function Banner({
           </View>
         )}
       </View>
-      {action && message === undefined && (
-        <Button variant="text" size="compact" color={foreground} {...action} />
+      {inlineAction && (
+        <Button variant="text" size="compact" color={foreground} {...inlineAction} />
       )}
     </View>
   );
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   text: { flex: 1, gap: SPACING.xxs, padding: SPACING.md },
+  textBesideAction: { paddingRight: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   details: { gap: SPACING.sm, paddingLeft: ICON_SIZE + SPACING.sm },

@@ -33,10 +33,12 @@ export function Screen({ children, hasDemoBanner = true }: ScreenProps): ReactEl
   );
 }
 
-type ScreenScrollViewProps = Pick<ScrollViewProps, 'children' | 'refreshControl'> & {
+type ScreenScrollViewProps = Pick<ScrollViewProps, 'children' | 'refreshControl' | 'onScroll'> & {
   /** False above a tab bar or a footer, which clear the home indicator themselves. */
   hasBottomInset?: boolean;
 };
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export function ScreenScrollView({
   hasBottomInset = true,
@@ -47,6 +49,7 @@ export function ScreenScrollView({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentContainerStyle={[screenStyles.column, styles.scrollContent, { paddingBottom }]}
       {...scrollViewProps}
     />

@@ -48,7 +48,7 @@ export const status = {
     outdated: 'Not up to date',
     empty: 'Nothing to watch',
   },
-  stillRunning: 'still running',
+  stillRunning: 'still up',
   usually: 'usually {{duration}}',
   preview: 'Preview #{{number}}',
 };
