@@ -18,14 +18,14 @@ export interface BrowserAdapters extends Adapters {
 }
 
 /** `fakeCoolify` answers its own address. Every other address goes to the network. */
-export function createBrowserAdapters(fakeCoolify: FakeCoolify): BrowserAdapters {
+export function createBrowserAdapters(fakeCoolify: FakeCoolify, storage: Storage): BrowserAdapters {
   return {
     fetch: (url, request) =>
       new URL(url).origin === fakeCoolify.baseUrl
         ? fakeCoolify.fetch(url, request)
         : fetch(url, request),
-    secretStore: createSecretStoreOver(createBrowserKeyValueStore('pierlight.secret.')),
-    keyValueStore: createBrowserKeyValueStore('pierlight.storage.'),
+    secretStore: createSecretStoreOver(createBrowserKeyValueStore(storage, 'pierlight.secret.')),
+    keyValueStore: createBrowserKeyValueStore(storage, 'pierlight.storage.'),
     syncStore: createLocalSyncStore(),
     lifecycle: createAppLifecycle(),
     device: createDeviceInfo(),

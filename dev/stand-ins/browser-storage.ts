@@ -1,13 +1,12 @@
 import type { KeyValueStore, SecretStore } from '@/types/adapters/storage';
 
-/** Keeps its keys in `localStorage` under `prefix`, so they survive a reload. */
-export function createBrowserKeyValueStore(prefix: string): KeyValueStore {
+export function createBrowserKeyValueStore(storage: Storage, prefix: string): KeyValueStore {
   return {
-    getItem: async (key) => localStorage.getItem(prefix + key),
-    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
-    removeItem: async (key) => localStorage.removeItem(prefix + key),
+    getItem: async (key) => storage.getItem(prefix + key),
+    setItem: async (key, value) => storage.setItem(prefix + key, value),
+    removeItem: async (key) => storage.removeItem(prefix + key),
     getAllKeys: async () =>
-      Object.keys(localStorage)
+      Object.keys(storage)
         .filter((key) => key.startsWith(prefix))
         .map((key) => key.slice(prefix.length)),
   };

@@ -1,4 +1,3 @@
-
 import { createEventQueue } from '@/adapters/event-queue';
 import type {
   LocalNotification,

@@ -1,0 +1,231 @@
+import type { TFunction } from 'i18next';
+import type { Page } from 'playwright-core';
+
+import { TEST_LOGIN } from '@/dev/test-login';
+
+type Step = (page: Page, t: TFunction) => Promise<unknown>;
+
+export interface Shot {
+  name: string;
+  scenario: string;
+  steps: Step[];
+}
+
+/** `key` is a translation key, so one list of shots serves both languages. */
+function pressButton(key, values = {}): Step {
+  return (page, t) => {
+    const name = t(key, values);
+    return page.getByRole('button', { name, disabled: false }).first().click();
+  };
+}
+
+function pressText(text: string): Step {
+  return (page) => page.getByText(text).last().click();
+}
+
+function fillField(key, text: string): Step {
+  return async (page, t) => {
+    const field = page.getByLabel(t(key), { exact: true }).and(page.locator('input'));
+    await field.fill(text);
+    await field.blur();
+  };
+}
+
+function scrollBy(distance: number): Step {
+  return async (page) => {
+    await page.waitForTimeout(600);
+    await page.mouse.move(160, 420);
+    await page.mouse.wheel(0, distance);
+  };
+}
+
+/** Changes the fake server once the screen has loaded, and waits for the screen to notice. */
+function changeServer(change: () => void, expectedKey): Step {
+  return async (page, t) => {
+    await page.waitForTimeout(1000);
+    await page.evaluate(change);
+    await page.getByText(t(expectedKey)).waitFor();
+  };
+}
+
+const openIncidents: Step = (page, t) => page.getByLabel(t('incidents.title')).first().click();
+const openSwitcher = pressButton('servers.switchLabel', { name: 'Production' });
+const openEditor = [pressButton('servers.add'), pressButton('notifications.prompt.skip')];
+const openSavedEditor = [openSwitcher, pressButton('servers.editLabel', { name: 'Production' })];
+const testLogin = [
+  ...openEditor,
+  fillField('editor.name', 'Production'),
+  fillField('editor.address', TEST_LOGIN.baseUrl),
+  fillField('editor.token', TEST_LOGIN.token),
+  pressButton('editor.test'),
+];
+const confirmAction: Step = (page) =>
+  page.getByRole('alertdialog').getByRole('button').last().click();
+
+const CONNECTION_RESULTS = [
+  'read-only',
+  'token-rejected',
+  'token-cannot-read',
+  'api-disabled',
+  'ip-not-allowed',
+  'login-proxy',
+  'rate-limited',
+  'redirect',
+  'not-coolify',
+  'unreachable',
+  'untrusted-certificate',
+];
+
+/** These are captured as they open. */
+const PLAIN_SCENARIOS = [
+  ...[
+    'busy',
+    'quiet',
+    'first-load',
+    'no-apps',
+    'many-incidents',
+    'offline',
+    'offline-without-snapshot',
+  ],
+  ...['token-rejected', 'token-needed', 'rate-limited', 'host-unreachable', 'polling-off', 'demo'],
+  ...['storage-full', 'notification', 'unknown-server-link', 'startup-failure'],
+  ...['app-running', 'app-deploying', 'app-failed', 'app-stopped', 'app-crashed', 'app-stalled'],
+  ...[
+    'app-never-deployed',
+    'app-history-loading',
+    'app-history-failed',
+    'app-deleted',
+    'service',
+    'database',
+  ],
+  ...['log-failed', 'log-finished', 'log-streaming', 'log-queued', 'log-without-cause'],
+  ...['log-without-permission', 'log-loading', 'log-too-large', 'log-not-found'],
+  ...['settings-permission-undetermined', 'settings-permission-denied', 'settings-synced'],
+];
+
+function createShot(name: string, scenario: string, ...steps: Step[]): Shot {
+  return { name, scenario, steps };
+}
+
+export const SHOTS = [
+  ...PLAIN_SCENARIOS.map((scenario) => createShot(scenario, scenario)),
+
+  createShot('onboarding', 'unsaved'),
+  createShot('onboarding-permission', 'unsaved', pressButton('servers.add')),
+  createShot('editor-empty', 'unsaved', ...openEditor),
+  createShot(
+    'editor-errors',
+    'unsaved',
+    ...openEditor,
+    fillField('editor.address', 'http://coolify.example.com'),
+    pressButton('editor.save'),
+  ),
+  createShot('editor-token-help', 'unsaved', ...openEditor, pressButton('editor.help.title')),
+  createShot(
+    'editor-headers',
+    'unsaved',
+    ...openEditor,
+    pressButton('editor.headers.title'),
+    pressButton('editor.headers.addCloudflareAccess'),
+  ),
+  createShot('editor-connected', 'unsaved', ...testLogin),
+  createShot('editor-testing', 'unsaved-no-response', ...testLogin),
+  ...CONNECTION_RESULTS.map((result) =>
+    createShot(`editor-${result}`, `unsaved-${result}`, ...testLogin),
+  ),
+  createShot('editor-discard', 'unsaved', ...testLogin, pressButton('common.back')),
+  createShot('editor-token-needed', 'token-needed', pressButton('common.enterToken')),
+  createShot('editor-delete', 'busy', ...openSavedEditor, pressButton('editor.delete.action')),
+
+  createShot('switcher', 'several-servers', openSwitcher),
+  createShot('search', 'busy', pressButton('common.search'), fillField('common.search', 'shop')),
+  createShot(
+    'search-no-match',
+    'busy',
+    pressButton('common.search'),
+    fillField('common.search', 'ledger'),
+  ),
+
+  createShot('incidents-none', 'quiet', openIncidents),
+  createShot('incidents-open', 'many-incidents', openIncidents),
+  createShot(
+    'incidents-earlier',
+    'many-incidents',
+    pressButton('incidents.dismiss'),
+    openIncidents,
+    scrollBy(2000),
+  ),
+  createShot('incidents-offline', 'offline', openIncidents),
+  createShot('incidents-several-servers', 'several-servers', openIncidents),
+
+  createShot('app-end', 'app-running', scrollBy(3000)),
+  createShot('confirm-redeploy', 'app-failed', pressButton('actions.label.redeploy')),
+  createShot('confirm-restart', 'app-on-coolify-4.1', pressButton('actions.label.restart')),
+  createShot('confirm-stop', 'app-failed', pressButton('actions.label.stop')),
+  createShot('confirm-start', 'app-stopped', pressButton('actions.label.start')),
+  createShot('confirm-cancel', 'app-stalled', pressButton('actions.label.cancel')),
+  createShot(
+    'confirm-rollback',
+    'app-failed',
+    pressButton('actions.label.rollBack'),
+    pressText('Upgrade payment client'),
+  ),
+  createShot('action-pending', 'app-running', pressButton('actions.label.stop'), confirmAction),
+  createShot('rollback', 'app-failed', pressButton('actions.label.rollBack')),
+  createShot('rollback-empty', 'app-first-deployment', pressButton('actions.label.rollBack')),
+  createShot('rollback-unsupported', 'app-on-coolify-4.1', pressButton('actions.label.rollBack')),
+
+  createShot('log-matches', 'log-failed', fillField('log.search.label', 'error')),
+  createShot('log-no-match', 'log-failed', fillField('log.search.label', 'segfault')),
+  createShot('log-options', 'log-finished', pressButton('log.menu.title')),
+  createShot(
+    'log-scrolled',
+    'log-long',
+    (page) => page.getByText('package-60000.tgz').waitFor(),
+    scrollBy(-4000),
+  ),
+  createShot(
+    'log-reconnecting',
+    'log-streaming',
+    changeServer(
+      () => globalThis.pierlight.fakeCoolify.setFault(() => ({ type: 'networkError' })),
+      'log.reconnecting',
+    ),
+  ),
+  createShot('runtime-log', 'app-running', pressButton('detail.more.runtimeLog')),
+  createShot(
+    'runtime-log-exited',
+    'app-running',
+    pressButton('detail.more.runtimeLog'),
+    changeServer(
+      () => globalThis.pierlight.fakeCoolify.crashContainer('docs'),
+      'log.notRunning.exitedTitle',
+    ),
+  ),
+
+  createShot('settings-end', 'settings-synced', scrollBy(2000)),
+  createShot('settings-sync-paused', 'settings-sync-paused', scrollBy(2000)),
+  createShot('settings-language', 'settings-synced', pressButton('settings.language')),
+  createShot('about', 'settings-synced', pressButton('about.title')),
+  createShot(
+    'licences',
+    'settings-synced',
+    pressButton('about.title'),
+    pressButton('about.licences'),
+  ),
+  createShot('invalid-link', 'busy', (page) =>
+    page.evaluate(() => (location.hash = 'pierlight://nowhere')),
+  ),
+];
+
+/** These are also captured at 320 points and at tablet width. */
+export const MAIN_SHOT_NAMES = [
+  'onboarding',
+  'editor-read-only',
+  'busy',
+  'incidents-open',
+  'app-failed',
+  'confirm-redeploy',
+  'log-matches',
+  'settings-permission-denied',
+];
