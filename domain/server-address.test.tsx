@@ -14,7 +14,7 @@ describe("parseServerAddress with Expo's URL", () => {
 
   it('refuses a character that is normalised to a URL delimiter', () => {
     expect(parseServerAddress('https://coolify.example＠other.example')).toEqual({
-      errorCode: 'invalidAddress',
+      errorCode: 'credentialsInAddress',
     });
   });
 });

@@ -3,16 +3,15 @@ import { z } from 'zod';
 import { MAX_SERVER_NAME_LENGTH } from '@/constants/limits';
 import type { ExtraHeader, ServerDraft } from '@/types/server';
 
-import { cleanPastedText, joinWrappedLines } from './pasted-text';
+import { cleanPastedText } from './pasted-text';
 import { type AddressErrorCode, parseServerAddress } from './server-address';
+import { parseServerToken, type TokenErrorCode } from './server-token';
 
-const MAX_TOKEN_LENGTH = 512;
 const MAX_HEADER_NAME_LENGTH = 128;
 const MAX_HEADER_VALUE_LENGTH = 4096;
 
-const BEARER_PREFIX = /^(authorization:\s*)?bearer(\s+|$)/i;
-const ENCODED_TOKEN_SEPARATOR = /%7C/gi;
-const VISIBLE_ASCII = /^[!-~]+$/;
+/** What surrounds a header in a curl command: the option, and the backslash that ends its line. */
+const CURL_SYNTAX = /^(-H|--header)\s|\s\\$/g;
 /** A token of RFC 9110. */
 const HEADER_NAME = /^[\w!#$%&'*+.^`|~-]+$/;
 /** Android's HTTP client throws for any other character. */
@@ -40,9 +39,7 @@ export type ServerFormErrorCode =
   | 'nameRequired'
   | 'nameTooLong'
   | AddressErrorCode
-  | 'tokenRequired'
-  | 'tokenTooLong'
-  | 'invalidToken'
+  | TokenErrorCode
   | HeaderNameErrorCode
   | HeaderValueErrorCode;
 
@@ -68,20 +65,25 @@ const addressSchema = z.string().transform((input, context) => {
 });
 
 const tokenSchema = z.string().transform((input, context) => {
-  if (input.length > MAX_TOKEN_LENGTH) return reportError(context, 'tokenTooLong');
-  const pastedToken = cleanPastedText(cleanPastedText(input).replace(BEARER_PREFIX, ''));
-  const token = joinWrappedLines(pastedToken).replace(ENCODED_TOKEN_SEPARATOR, '|');
-  if (token === '') return reportError(context, 'tokenRequired');
-  return VISIBLE_ASCII.test(token) ? token : reportError(context, 'invalidToken');
+  const result = parseServerToken(input);
+  return 'token' in result ? result.token : reportError(context, result.errorCode);
 });
 
+/** Splits `Name: value` at its first colon. Without one, the value is empty. */
+function parseHeaderLine(text: string): ExtraHeader {
+  const line = cleanPastedText(cleanPastedText(text).replace(CURL_SYNTAX, ''));
+  const [name = '', ...valueParts] = line.split(':');
+  return { name: name.trim(), value: cleanPastedText(valueParts.join(':')) };
+}
+
+/** A header is often copied as a whole line, into either field. */
 function cleanHeader(header: ExtraHeader): ExtraHeader {
-  const name = cleanPastedText(header.name).replace(/:$/, '');
   const value = cleanPastedText(header.value);
-  // A value is often copied as the whole line, `Name: value`.
-  const namePrefix = `${name.toLowerCase()}:`;
-  const hasNamePrefix = name !== '' && value.toLowerCase().startsWith(namePrefix);
-  return { name, value: hasNamePrefix ? cleanPastedText(value.slice(namePrefix.length)) : value };
+  if (value === '') return parseHeaderLine(header.name);
+  const name = cleanPastedText(header.name).replace(/:$/, '');
+  const valueLine = parseHeaderLine(value);
+  const hasNamePrefix = value.includes(':') && valueLine.name.toLowerCase() === name.toLowerCase();
+  return { name, value: hasNamePrefix ? valueLine.value : value };
 }
 
 function isEmptyHeader({ name, value }: ExtraHeader): boolean {

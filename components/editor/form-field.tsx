@@ -17,7 +17,8 @@ type FormFieldProps = Omit<TextFieldProps, 'ref' | 'value' | 'error'> & {
 
 function describeError(code: ServerFormErrorCode, t: TFunction): { error: string; hint?: string } {
   const error = t(`editor.errors.${code}`, { maxNameLength: MAX_SERVER_NAME_LENGTH });
-  const hasHint = code === 'missingScheme' || code === 'insecureAddress';
+  const hasHint =
+    code === 'missingScheme' || code === 'insecureAddress' || code === 'plainHttpPort';
   return hasHint ? { error, hint: t(`editor.errorHints.${code}`) } : { error };
 }
 

@@ -20,11 +20,13 @@ export const editor: typeof english = {
     addressTooLong: 'Das ist zu lang für eine Adresse',
     missingScheme: 'Sichere Verbindung erforderlich',
     insecureAddress: 'Sichere Verbindung erforderlich',
+    plainHttpPort: 'Sichere Verbindung erforderlich',
     invalidAddress: 'Das ist keine gültige Adresse',
+    extraTextInAddress: 'Gib nur eine Adresse ein, ohne Leerzeichen oder Text dahinter',
     credentialsInAddress: 'Entferne Benutzername und Passwort aus der Adresse',
     tokenRequired: 'Gib dein API-Token ein',
     tokenTooLong: 'Das ist zu lang für ein Token',
-    invalidToken: 'Ein Token enthält keine Leerzeichen oder Umlaute. Kopiere es erneut',
+    invalidToken: 'Das ist kein vollständiges Token. Kopiere es erneut aus Coolify',
     headerNameRequired: 'Gib den Namen des Headers ein',
     invalidHeaderName: 'Verwende einen kurzen Namen aus Buchstaben, Ziffern und Bindestrichen',
     reservedHeaderName: 'Diesen Header setzt Pierlight selbst',
@@ -36,6 +38,8 @@ export const editor: typeof english = {
   errorHints: {
     missingScheme: 'Beginne die Adresse mit https://',
     insecureAddress: 'Verwende https://, damit niemand dein Token mitlesen kann.',
+    plainHttpPort:
+      'Port 8000 bietet kein https. Gib Coolify unter Settings eine URL mit https:// und trage sie hier ein.',
   },
   result: {
     testing: 'Verbindung wird aufgebaut …',
@@ -68,7 +72,7 @@ export const editor: typeof english = {
     createToken: {
       title: 'Token erstellen',
       message:
-        'Wähle unter Keys & Tokens › API Tokens zuerst „Deploy“, dann „Read sensitive data“ und „Read“. In älteren Versionen hebt „Deploy“ die übrige Auswahl auf.',
+        'Wähle unter Keys & Tokens › API Tokens zuerst „Deploy“, dann „Read sensitive data“ (read:sensitive). Auch „Read“ muss ausgewählt sein. In älteren Versionen hebt „Deploy“ die übrige Auswahl auf.',
     },
     chooseExpiry: {
       title: 'Ablaufdatum wählen',

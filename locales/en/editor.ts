@@ -17,11 +17,13 @@ export const editor = {
     addressTooLong: 'This is too long to be an address',
     missingScheme: 'Secure connection required',
     insecureAddress: 'Secure connection required',
+    plainHttpPort: 'Secure connection required',
     invalidAddress: "This isn't a valid address",
+    extraTextInAddress: 'Enter one address, without spaces or text after it',
     credentialsInAddress: 'Remove the user name and password from the address',
     tokenRequired: 'Enter your API token',
     tokenTooLong: 'This is too long to be a token',
-    invalidToken: 'A token has no spaces or accented letters. Copy it again',
+    invalidToken: "This isn't one whole token. Copy it again from Coolify",
     headerNameRequired: 'Enter the name of the header',
     invalidHeaderName: 'Use a short name of letters, digits and hyphens',
     reservedHeaderName: 'Pierlight sets this header itself',
@@ -33,6 +35,8 @@ export const editor = {
   errorHints: {
     missingScheme: 'Start the address with https://',
     insecureAddress: 'Use https://, so that nobody can read your token.',
+    plainHttpPort:
+      "Port 8000 has no https. In Coolify's Settings, give it an https:// URL, and enter that here.",
   },
   result: {
     testing: 'Connecting…',
@@ -63,7 +67,7 @@ export const editor = {
     createToken: {
       title: 'Create a token',
       message:
-        'Under Keys & Tokens › API Tokens, select Deploy first, then Read sensitive data and Read. Older versions clear the others when you select Deploy.',
+        'Under Keys & Tokens › API Tokens, select Deploy first, then Read sensitive data (read:sensitive). Read must be selected too. Older versions clear the others when you select Deploy.',
     },
     chooseExpiry: {
       title: 'Choose when it expires',
