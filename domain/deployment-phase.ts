@@ -7,14 +7,18 @@ const ENTRIES_PER_STEP = 200;
 /** A message that ends a phase maps to the phase that usually follows. */
 const PHASE_BY_MESSAGE_PREFIX: [prefix: string, phase: DeploymentPhase][] = [
   ['Starting deployment of', 'preparing'],
+  ['Starting pull request', 'preparing'],
   ['Restarting ', 'preparing'],
   ['Preparing container with helper image', 'preparing'],
   ['Importing ', 'cloning'],
   ['Building docker image started.', 'building'],
+  ['Building docker image with Railpack.', 'building'],
+  ['Static deployment.', 'building'],
   ['Pulling & building required images.', 'building'],
   ['Building docker image completed.', 'starting'],
   ['Pushing image to docker registry', 'pushing'],
   ['Pulling latest images from', 'pulling'],
+  ['Pulling image-based services', 'pulling'],
   ['Rolling update started.', 'starting'],
   ['Starting new application.', 'starting'],
   ['New container started.', 'starting'],
