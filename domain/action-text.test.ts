@@ -56,7 +56,7 @@ it('reports a uuid that does not exist as a failure', () => {
 
 it.each([
   [{ type: 'deploymentEnded', kind: 'rollback', status: 'failed' }, 'api failed to roll back'],
-  [{ type: 'statusTimedOut', actionType: 'stop' }, "api hasn't stopped yet"],
+  [{ type: 'statusTimedOut', actionType: 'stop' }, 'Stop of api not confirmed'],
 ] as const)('reports the outcome %j as an error', (outcome, title) => {
   expect(describeOutcome(outcome, CONTEXT)).toMatchObject({ kind: 'error', title });
 });

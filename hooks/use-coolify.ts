@@ -1,5 +1,6 @@
 import { buildResourcePageUrl } from '@/services/coolify/coolify-pages';
-import { canRestartBuildNewCode, getServerFeatures } from '@/services/coolify/coolify-version';
+import { findActionWarning, getServerFeatures } from '@/services/coolify/coolify-version';
+import type { ActionType, ActionWarning } from '@/types/action';
 import type { Resource } from '@/types/resource';
 import type { Server } from '@/types/server';
 
@@ -7,7 +8,7 @@ import { useAppState } from './use-app-state';
 
 interface CoolifyInfo extends ReturnType<typeof getServerFeatures> {
   version: string | null;
-  canRestartShipNewCode: boolean;
+  findWarning(actionType: ActionType): ActionWarning | null;
   pageUrl: string;
   rollbackPageUrl: string;
 }
@@ -18,8 +19,7 @@ export function useCoolify(resource: Resource, { id, baseUrl }: Server): Coolify
   return {
     ...getServerFeatures(version),
     version,
-    canRestartShipNewCode:
-      resource.kind === 'application' && canRestartBuildNewCode(version, resource.buildPack),
+    findWarning: (actionType) => findActionWarning(actionType, resource, version),
     pageUrl: buildResourcePageUrl(baseUrl, resource),
     rollbackPageUrl: buildResourcePageUrl(baseUrl, resource, 'rollback'),
   };

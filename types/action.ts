@@ -10,6 +10,9 @@ export type Action =
 export type ContainerActionType = 'start' | 'restart' | 'stop';
 export type ActionType = Action['type'];
 
+/** A side effect in Coolify that the confirmation names. */
+export type ActionWarning = 'newCode' | 'newImage' | 'dockerCleanup';
+
 /** The answer to the request. */
 export type ActionResult =
   /** For a deployment, this means that its uuid was confirmed. */

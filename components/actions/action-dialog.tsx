@@ -32,7 +32,7 @@ export function ActionDialog(props: ActionDialogProps): ReactElement {
   const { resource, server, action, onClose, onConfirmed } = props;
   const { t } = useTranslation();
   const runAction = useRunAction(resource);
-  const { canRestartShipNewCode, canSkipDockerCleanup } = useCoolify(resource, server);
+  const warning = useCoolify(resource, server).findWarning(action.type);
   const [skipBuildCache, setSkipBuildCache] = useState(false);
   const { type } = action;
   const { title, beforeServer, afterServer } = describeConfirmation(action, resource, t);
@@ -74,12 +74,7 @@ export function ActionDialog(props: ActionDialogProps): ReactElement {
           />
         </Card>
       )}
-      {type === 'restart' && canRestartShipNewCode && (
-        <Banner icon="warning-outline" title={t('actions.warning.newCode')} />
-      )}
-      {type === 'stop' && !canSkipDockerCleanup && (
-        <Banner icon="warning-outline" title={t('actions.warning.dockerCleanup')} />
-      )}
+      {warning && <Banner icon="warning-outline" title={t(`actions.warning.${warning}`)} />}
     </ConfirmationDialog>
   );
 }

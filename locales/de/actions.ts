@@ -39,6 +39,7 @@ export const actions: typeof english = {
   warning: {
     newCode:
       'Dieser Neustart kann neuen Code ausliefern. Coolify baut womöglich den neuesten Commit oder lädt ein neueres Image.',
+    newImage: 'Coolify lädt vorher jedes Image neu. Es kann also eine neuere Version starten.',
     dockerCleanup:
       'Diese Coolify-Version räumt dabei auch Docker auf. Das kann Images löschen, die ein Rollback braucht.',
   },
@@ -88,10 +89,10 @@ export const actions: typeof english = {
     stop: '{{name}} wurde gestoppt',
   },
   statusTimedOut: {
-    start: '{{name}} läuft noch nicht',
-    restart: '{{name}} läuft noch nicht',
-    stop: '{{name}} ist noch nicht gestoppt',
+    start: 'Start von {{name}} nicht bestätigt',
+    restart: 'Neustart von {{name}} nicht bestätigt',
+    stop: 'Stopp von {{name}} nicht bestätigt',
   },
   statusTimedOutHint:
-    'Coolify hat die Anfrage angenommen, aber noch nicht bestätigt. Sieh in Coolify nach.',
+    'Coolify hat die Anfrage angenommen, aber das Ergebnis steht aus. Sieh in Coolify nach.',
 };

@@ -37,6 +37,7 @@ export const actions = {
   warning: {
     newCode:
       'This restart can ship new code. Coolify may build the newest commit or pull a newer image.',
+    newImage: 'Coolify pulls each image again first, so a newer version may start.',
     dockerCleanup:
       'This Coolify version also runs Docker cleanup, which can delete the images that a rollback needs.',
   },
@@ -86,9 +87,10 @@ export const actions = {
     stop: '{{name}} has stopped',
   },
   statusTimedOut: {
-    start: "{{name}} isn't running yet",
-    restart: "{{name}} isn't running yet",
-    stop: "{{name}} hasn't stopped yet",
+    start: 'Start of {{name}} not confirmed',
+    restart: 'Restart of {{name}} not confirmed',
+    stop: 'Stop of {{name}} not confirmed',
   },
-  statusTimedOutHint: 'Coolify accepted the request but has not confirmed it. Check it in Coolify.',
+  statusTimedOutHint:
+    'Coolify accepted the request, but no result has arrived. Check it in Coolify.',
 };

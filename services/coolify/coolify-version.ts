@@ -1,10 +1,14 @@
 import { compare, validate } from 'compare-versions';
 
+import type { ActionType, ActionWarning } from '@/types/action';
+import type { Resource } from '@/types/resource';
+
 const FIRST_VERSION_WITH = {
   cancel: '4.0.0-beta.436',
   unknownHealth: '4.0.0-beta.445',
   dockerCleanupFlag: '4.0.0-beta.467',
   rollback: '4.3.0',
+  serviceStartPull: '4.7.7',
   restartCommit: '4.7.11',
 };
 
@@ -14,8 +18,6 @@ const FULL_RESTART_BUILD_PACKS = ['dockerfile', 'dockerimage', 'dockercompose'];
 interface ServerFeatures {
   canRollBack: boolean;
   canCancel: boolean;
-  restartKeepsCommit: boolean;
-  canSkipDockerCleanup: boolean;
 }
 
 /** Null when `version` is unknown or unparsable: an operator can set it to any string. */
@@ -23,19 +25,35 @@ function isAtLeast(version: string | null, minimumVersion: string): boolean | nu
   return version !== null && validate(version) ? compare(version, minimumVersion, '>=') : null;
 }
 
-/** An unparsable `version` counts as current, except where that would hide a warning. */
+/** An unparsable `version` counts as current. */
 export function getServerFeatures(version: string | null): ServerFeatures {
   return {
     canRollBack: isAtLeast(version, FIRST_VERSION_WITH.rollback) ?? true,
     canCancel: isAtLeast(version, FIRST_VERSION_WITH.cancel) ?? true,
-    restartKeepsCommit: isAtLeast(version, FIRST_VERSION_WITH.restartCommit) ?? false,
-    canSkipDockerCleanup: isAtLeast(version, FIRST_VERSION_WITH.dockerCleanupFlag) ?? true,
   };
 }
 
-export function canRestartBuildNewCode(version: string | null, buildPack: string | null): boolean {
-  const isFullDeployment = buildPack !== null && FULL_RESTART_BUILD_PACKS.includes(buildPack);
-  return isFullDeployment || !getServerFeatures(version).restartKeepsCommit;
+/** An unparsable `version` gets every warning that a stable release can need. */
+export function findActionWarning(
+  actionType: ActionType,
+  { kind, buildPack }: Pick<Resource, 'kind' | 'buildPack'>,
+  version: string | null,
+): ActionWarning | null {
+  if (actionType === 'stop') {
+    const canSkipCleanup = isAtLeast(version, FIRST_VERSION_WITH.dockerCleanupFlag) ?? true;
+    return canSkipCleanup ? null : 'dockerCleanup';
+  }
+  if (kind === 'application' && actionType === 'restart') {
+    const isFullDeployment = buildPack !== null && FULL_RESTART_BUILD_PACKS.includes(buildPack);
+    const keepsCommit = isAtLeast(version, FIRST_VERSION_WITH.restartCommit) ?? false;
+    return isFullDeployment || !keepsCommit ? 'newCode' : null;
+  }
+  if (kind === 'service' && actionType === 'start') {
+    const pullsImages = isAtLeast(version, FIRST_VERSION_WITH.serviceStartPull) ?? true;
+    return pullsImages ? 'newImage' : null;
+  }
+  // Every version pulls a database's image before it starts or restarts it.
+  return kind === 'database' ? 'newImage' : null;
 }
 
 /** Older versions report a container without a health check as `unhealthy`. */
