@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { screenStyles } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
+import { useResource } from '@/hooks/use-resources';
 
 import { CauseCard } from './cause-card';
 import { type LogStateProps, useLogProblem } from './use-log-problem';
@@ -18,10 +19,13 @@ export function LogNotice({ onShowRow, ...props }: LogNoticeProps): ReactElement
   const { t } = useTranslation();
   const problem = useLogProblem(props);
   const { cause, isReconnecting, unavailableReason } = props.state;
+  const resource = useResource(props.reference);
+  // From 4.5.1 Coolify also sends the runtime log of a crashed container, like a running one's.
+  const hasCrashed = props.reference.deploymentUuid === undefined && resource?.hasCrashed;
 
   function renderNotice(): ReactElement | null {
     if (problem && !isReconnecting) return <Banner {...problem} />;
-    if (unavailableReason === 'notRunning') {
+    if (unavailableReason === 'notRunning' || hasCrashed) {
       return (
         <Banner
           icon="pause-outline"

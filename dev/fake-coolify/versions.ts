@@ -32,6 +32,7 @@ const FEATURES = {
   rollbackRoute: SINCE_4_3,
   accurateQueueAnswers: SINCE_4_7,
   accurateSuccessFlag: SINCE_4_7,
+  crashedRuntimeLog: SINCE_4_7,
   extendedDeploymentColumns: SINCE_4_7,
   finishedAtOnCancellation: SINCE_4_7,
   lockout: SINCE_4_7,

@@ -122,6 +122,14 @@ describe('a runtime log', () => {
     expect(screen.getByText('listening on 3000')).toBeOnTheScreen();
   });
 
+  it('shows the last lines of a crashed container and says that it has exited', async () => {
+    const fake = createLogFake();
+    fake.crashContainer('api');
+    await renderRuntimeLog(fake);
+    expect(screen.getByText('The container has exited')).toBeOnTheScreen();
+    expect(screen.getByText('listening on 3000')).toBeOnTheScreen();
+  });
+
   it('explains a container that is not running', async () => {
     const fake = createLogFake();
     fake.setStatus('api', 'exited');

@@ -1,4 +1,4 @@
-import { hasExited } from '@/services/demo/resource-status';
+import { hasExited, readStatus } from '@/services/demo/resource-status';
 import { readRuntimeLog } from '@/services/demo/runtime-log';
 import type { SimulatedResource } from '@/services/demo/simulation-types';
 import { RESOURCE_KINDS, type ResourceKind } from '@/types/resource';
@@ -78,8 +78,12 @@ function getProject({ simulation, uuid }: RouteContext): Reply {
 }
 
 function getRuntimeLog(context: RouteContext, app: SimulatedResource): Reply {
-  const { request, runtimeLogs, nowMs } = context;
-  if (hasExited(app, nowMs)) return createMessageReply(400, 'Application is not running.');
+  const { request, runtimeLogs, settings, nowMs } = context;
+  const hasCrashLog =
+    hasFeature(settings, 'crashedRuntimeLog') && readStatus(app, nowMs).hasCrashed;
+  if (hasExited(app, nowMs) && !hasCrashLog) {
+    return createMessageReply(400, 'Application is not running.');
+  }
   const lineCount = Number(request.query.lines) || DEFAULT_RUNTIME_LINE_COUNT;
   const text = runtimeLogs.get(app.uuid) ?? readRuntimeLog(app, lineCount, nowMs);
   return createJsonReply({ logs: text.split('\n').slice(-lineCount).join('\n') });
