@@ -1,7 +1,7 @@
 import type { detail as english } from '../en/detail';
 
 export const detail: typeof english = {
-  health: { healthy: 'Gesund', unhealthy: 'Gestört' },
+  health: { healthy: 'In Ordnung', unhealthy: 'Gestört' },
   neverDeployed: 'Nicht deployt',
   branch: 'Branch {{branch}}',
   currentCommit: 'Aktueller Commit {{commit}}',
