@@ -198,7 +198,7 @@ export const SHOTS = [
     'app-running',
     pressButton('detail.more.runtimeLog'),
     changeServer(
-      () => globalThis.pierlight.fakeCoolify.crashContainer('docs'),
+      () => globalThis.pierlight.fakeCoolify.setStatus('docs', 'exited'),
       'log.notRunning.exitedTitle',
     ),
   ),
