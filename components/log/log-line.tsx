@@ -32,7 +32,7 @@ function Omission({ characterCount }: OmissionProps): ReactElement {
   const { t } = useTranslation();
   return (
     <AppText variant="code" color="textTertiary">
-      {` […${t('log.omitted', { count: characterCount })}] `}
+      {`[… ${t('log.omitted', { count: characterCount })} …]`}
     </AppText>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { getBlockIndex, ROWS_PER_BLOCK } from '@/hooks/log-scroll/list-position';
@@ -67,7 +67,8 @@ export function LogList({
       data={blockIndexes}
       keyExtractor={String}
       renderItem={renderBlock}
-      keyboardDismissMode="interactive"
+      // `keyboardDismissMode` would also blur the search field at each jump on the desktop.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}

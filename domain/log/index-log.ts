@@ -13,7 +13,7 @@ const SEGMENTS_PER_STEP = 50;
 
 type IndexedEntry = Pick<LogEntry, 'output' | 'command' | 'timestamp'>;
 
-export interface IndexedEntryList {
+interface IndexedEntryList {
   length: number;
   getEntry(index: number): IndexedEntry;
 }

@@ -1,7 +1,7 @@
 import type { SlicedTask } from '@/utils/run-in-slices';
 
 /** Coolify sends the last lines of a container's output. They are collected here across reads. */
-export interface RuntimeOutput {
+interface RuntimeOutput {
   /** The lines that each read added, joined by line breaks. */
   chunks: string[];
   lineCount: number;

@@ -27,7 +27,7 @@ const TRANSIENT_KINDS: ServerErrorKind[] = [
 /** Reads the log into its store. Resolves to the delay until the next read, or null for none. */
 export type LogReader = (connection: Connection) => Promise<number | null>;
 
-export interface LogStream {
+interface LogStream {
   /** Reads now and then repeatedly, while the app is in the foreground. */
   start(): Unsubscribe;
   readNow(): Promise<void>;

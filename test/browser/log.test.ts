@@ -1,25 +1,33 @@
+import { buildLink } from '@/domain/links';
+
 import { openPreview } from './preview';
 
 const LINE_COUNT = 60_000;
 
 let preview: Awaited<ReturnType<typeof openPreview>>;
 
-/** Runs in the page. Line n starts with `line-n;`, and the lines differ widely in height. */
-async function openStreamingLog(lineCount: number) {
-  const { fakeCoolify, services } = globalThis.pierlight;
-  const formatLine = (number: number) =>
-    `line-${number};${' word'.repeat(Math.floor(number / 1000) % 3 === 1 ? number % 40 : number % 3)}`;
-  const logEntries = Array.from({ length: lineCount / 10 }, (_, index) =>
-    [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map((offset) => formatLine(index * 10 + offset)).join('\n'),
-  );
-  const { uuid, appUuid } = fakeCoolify.startDeployment('billing-api', { logEntries });
-  globalThis.appendLines = (lines: string[]) => fakeCoolify.appendLog(uuid, lines);
+/** Line n starts with `line-n;`. Long lines come in runs, so estimated heights are far off. */
+function formatLine(lineNumber: number) {
+  const isInLongRun = Math.floor(lineNumber / 1000) % 3 === 1;
+  return `line-${lineNumber};${' word'.repeat(lineNumber % (isInLongRun ? 40 : 3))}`;
+}
 
-  await services.initialize();
-  const credentials = { origin: fakeCoolify.baseUrl, token: fakeCoolify.token, extraHeaders: [] };
-  const serverId = await services.servers.saveServer({ name: 'Production', credentials });
-  await services.polling.waitUntilIdle();
-  location.hash = `pierlight://servers/${serverId}/resources/${appUuid}/deployments/${uuid}`;
+async function openStreamingLog() {
+  const { page } = preview;
+  const output = Array.from({ length: LINE_COUNT }, (_, index) => formatLine(index + 1)).join('\n');
+  await page.waitForFunction(() => globalThis.pierlight);
+  await page.evaluate(() => globalThis.pierlight.services.initialize());
+  const resourceUuid = await page.evaluate((text) => {
+    const options = { uuid: 'd1', logEntries: [text] };
+    return globalThis.pierlight.fakeCoolify.startDeployment('billing-api', options).appUuid;
+  }, output);
+  const serverId = await page.evaluate(() => {
+    const { fakeCoolify, services } = globalThis.pierlight;
+    const credentials = { origin: fakeCoolify.baseUrl, token: fakeCoolify.token, extraHeaders: [] };
+    return services.servers.saveServer({ name: 'Production', credentials });
+  });
+  const link = buildLink({ screen: 'deploymentLog', serverId, resourceUuid, deploymentUuid: 'd1' });
+  await page.evaluate((url) => (location.hash = url), link);
 }
 
 /** Waits until a line that starts with `text` begins inside the list's viewport. */
@@ -28,7 +36,7 @@ async function waitUntilInView(text: string) {
     const list = document.querySelector('[data-testid="log-list"]');
     if (!list) return false;
     const { top, bottom } = list.getBoundingClientRect();
-    return [...list.querySelectorAll('[dir]')].some((element) => {
+    return Array.from(list.querySelectorAll('[dir]')).some((element) => {
       const lineTop = element.getBoundingClientRect().top;
       return element.textContent.startsWith(prefix) && lineTop >= top && lineTop < bottom;
     });
@@ -36,7 +44,10 @@ async function waitUntilInView(text: string) {
 }
 
 function appendLines(lines: string[]) {
-  return preview.page.evaluate((newLines) => globalThis.appendLines(newLines), lines);
+  return preview.page.evaluate(
+    (newLines) => globalThis.pierlight.fakeCoolify.appendLog('d1', newLines),
+    lines,
+  );
 }
 
 function search(query: string) {
@@ -53,8 +64,7 @@ function readCentreText() {
 
 beforeEach(async () => {
   preview = await openPreview();
-  await preview.page.waitForFunction(() => globalThis.pierlight);
-  await preview.page.evaluate(openStreamingLog, LINE_COUNT);
+  await openStreamingLog();
   await waitUntilInView(`line-${LINE_COUNT};`);
 });
 
