@@ -3,6 +3,7 @@ import type { HistoryCursor, Monitor } from '@/types/monitor';
 
 import { isProductionSuccess } from '../deployments';
 import { fixesFailure } from '../incidents';
+import { isTracked } from './active-deployments';
 import { hasStartedAfter } from './deployment-order';
 
 /** The first read looks this many rows back for the commit that is live. */
@@ -16,11 +17,10 @@ export interface HistoryPosition {
 
 /** After Coolify's database has been restored, a new deployment can have an id below the cursor. */
 export function isAfterCursor(monitor: Monitor, deployment: Deployment): boolean {
-  const { id, appUuid } = deployment;
-  return (
-    id > (monitor.cursors[appUuid]?.maxDeploymentId ?? Infinity) ||
-    hasStartedAfter(deployment, monitor.records[appUuid]?.lastDeployment ?? null)
-  );
+  const { id, uuid, appUuid } = deployment;
+  if (id > (monitor.cursors[appUuid]?.maxDeploymentId ?? Infinity)) return true;
+  const lastDeployment = monitor.records[appUuid]?.lastDeployment ?? null;
+  return hasStartedAfter(deployment, lastDeployment) && !isTracked(monitor, uuid);
 }
 
 /** True when the rows below `seen` hold nothing new. `totalCount` is the length of the history. */

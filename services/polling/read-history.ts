@@ -5,7 +5,7 @@ import {
   LIVE_COMMIT_SEARCH_DEPTH,
 } from '@/domain/monitor/history-cursor';
 import { hasErrorKind } from '@/domain/server-problems';
-import type { DeploymentObservation } from '@/types/deployment';
+import type { Deployment, DeploymentObservation } from '@/types/deployment';
 import type { HistoryCursor } from '@/types/monitor';
 import type { HistoryPage } from '@/types/server-client';
 
@@ -32,13 +32,21 @@ function getPageSize(cursor: HistoryCursor, currentCount: number | null, skip: n
   return Math.min(rowCount - skip, MAX_PAGE_SIZE);
 }
 
+/** Before Coolify 4.3 the rows of one second have no order, so a higher id alone proves nothing. */
+function wasAddedAfter(deployment: Deployment, { id, startedAt }: Deployment): boolean {
+  return deployment.id > id && Date.parse(deployment.startedAt) > Date.parse(startedAt);
+}
+
+/** Rows that were added since the first page are left to the next check, as a gap may follow them. */
 async function recordPage(
   cycle: PollCycle,
   progress: HistoryProgress,
   page: HistoryPage,
 ): Promise<void> {
+  const [firstSeen] = progress.seen.values();
   for (const row of page.rows) {
     const { deployment, log } = row;
+    if (firstSeen && wasAddedAfter(deployment, firstSeen)) continue;
     progress.seen.set(deployment.uuid, deployment);
     cycle.memory.logThrottle.recordRead(deployment.uuid, log?.characterCount ?? 0);
     if (isUnreported(cycle.getMonitor(), deployment)) {

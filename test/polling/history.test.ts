@@ -72,6 +72,31 @@ it('sees a deployment that is added while the history is being paged', async () 
   expect(watch.getIncidentStates()).toEqual(['open']);
 });
 
+it('skips no deployment that is added while the first read is interrupted', async () => {
+  const fake = createFakeWithAppCount(1);
+  for (let index = 0; index < 3; index += 1) {
+    fake.addEndedDeployment('app-0', { ageMs: HOUR_MS, outcome: 'cancelled' });
+  }
+  fake.setFault(({ query }) => (query.skip === '2' ? { type: 'badGateway' } : null));
+  const watch = await watchMonitor(fake);
+  watch.fake.setFault(null);
+  for (let index = 0; index < 12; index += 1) runDeployment(watch.fake, 'app-0', 'failed');
+  await watch.pollRepeatedly(2);
+
+  expect(watch.getMonitor().incidents).toHaveLength(12);
+});
+
+it('reads no row below a running deployment that it has already seen', async () => {
+  const watch = await watchAppWithHistory();
+  watch.fake.startDeployment('app-0');
+  await watch.poll();
+  watch.fake.clearRequests();
+  runDeployment(watch.fake, 'app-0', 'failed', { pullRequestId: 7 });
+  await watch.poll();
+
+  expect(listRowRequests(watch.fake)).toMatchObject([{ query: { skip: '0', take: '2' } }]);
+});
+
 describe('the cleanup at midnight', () => {
   it.each([
     ['while the app was closed', 11 * HOUR_MS, 2 * HOUR_MS],
