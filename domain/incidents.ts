@@ -5,7 +5,7 @@ import type { Incident, IncidentGroup } from '@/types/incident';
 import { groupBy } from '@/utils/group-by';
 import { getAgeMs } from '@/utils/timestamp';
 
-import { isProductionDeployment } from './deployments';
+import { isProductionDeployment } from './deployments/deployments';
 import { isLaterDeployment } from './monitor/deployment-order';
 
 const CLOSED_INCIDENT_RETENTION_MS = 30 * DAY_MS;

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { describeOutcome, describeResult } from '@/domain/action-text';
-import { getResourceKey } from '@/domain/resource-key';
+import { getResourceKey } from '@/domain/resources/resource-key';
+import { describeOutcome, describeResult } from '@/domain/text/action-text';
 import type { Action } from '@/types/action';
 import type { Resource } from '@/types/resource';
 

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { createAction, isActionAvailable } from '@/domain/available-actions';
+import { createAction, isActionAvailable } from '@/domain/resources/available-actions';
 import type { Action } from '@/types/action';
 import type { RootScreenProps } from '@/types/navigation';
 import type { Resource } from '@/types/resource';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { serverFormSchema } from '@/domain/server-form';
+import { serverFormSchema } from '@/domain/server-form/server-form';
 import { toServerProblem } from '@/domain/server-problems';
 import type { ConnectionReport } from '@/types/server-client';
 import type { ServerProblem } from '@/types/server-error';

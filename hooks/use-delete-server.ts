@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeProblem } from '@/domain/problem-text';
 import { toServerProblem } from '@/domain/server-problems';
+import { describeProblem } from '@/domain/text/problem-text';
 
 import { useServices } from './use-services';
 import { useToast } from './use-toast';

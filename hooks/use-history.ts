@@ -7,8 +7,8 @@ import {
   EMPTY_HISTORY,
   findLiveDeployment,
   splitDeployments,
-} from '@/domain/history';
-import { getResourceKey } from '@/domain/resource-key';
+} from '@/domain/deployments/history';
+import { getResourceKey } from '@/domain/resources/resource-key';
 import type { DeploymentHistory } from '@/types/history';
 import type { Resource } from '@/types/resource';
 

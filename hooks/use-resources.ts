@@ -1,4 +1,4 @@
-import { getDistinctName } from '@/domain/resource-text';
+import { getDistinctName } from '@/domain/text/resource-text';
 import { selectIsFavourite, selectResource, selectResources } from '@/store/selectors';
 import type { Resource, ResourceReference } from '@/types/resource';
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { serverFormSchema, type ServerFormValues } from '@/domain/server-form';
+import { serverFormSchema, type ServerFormValues } from '@/domain/server-form/server-form';
 import type { Credentials, Server, ServerDraft } from '@/types/server';
 
 export type ServerForm = UseFormReturn<ServerFormValues, unknown, ServerDraft>;

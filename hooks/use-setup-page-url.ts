@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
-import { parseServerAddress } from '@/domain/server-address';
-import type { ServerFormValues } from '@/domain/server-form';
+import { parseServerAddress } from '@/domain/server-form/server-address';
+import type { ServerFormValues } from '@/domain/server-form/server-form';
 import { buildApiSettingsPageUrl, buildTokensPageUrl } from '@/services/coolify/coolify-pages';
 
 const URL_BUILDERS = { tokens: buildTokensPageUrl, apiSettings: buildApiSettingsPageUrl };

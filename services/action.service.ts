@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isContainerAction } from '@/domain/available-actions';
-import { getResourceKey } from '@/domain/resource-key';
+import { isContainerAction } from '@/domain/resources/available-actions';
+import { getResourceKey } from '@/domain/resources/resource-key';
 import { updateMonitor } from '@/store/mutations';
 import { selectClockOffsetMs } from '@/store/selectors';
 import type { Action, ActionOutcome, ActionRun } from '@/types/action';

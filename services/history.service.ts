@@ -1,8 +1,8 @@
 import pLimit, { type Limit } from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { EMPTY_HISTORY } from '@/domain/history';
-import { getResourceKey } from '@/domain/resource-key';
+import { EMPTY_HISTORY } from '@/domain/deployments/history';
+import { getResourceKey } from '@/domain/resources/resource-key';
 import { toServerProblem } from '@/domain/server-problems';
 import type { AppState, AppStore } from '@/store/app-store';
 import { selectPollStatus, selectServer, selectServers } from '@/store/selectors';

@@ -1,4 +1,4 @@
-import { getResourceKey } from '@/domain/resource-key';
+import { getResourceKey } from '@/domain/resources/resource-key';
 import type { AppStore } from '@/store/app-store';
 import { updateDeviceState, writeSyncRecord } from '@/store/mutations';
 import type { Preferences } from '@/types/preferences';

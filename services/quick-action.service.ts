@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 
 import { buildLink } from '@/domain/links';
-import { getDistinctName } from '@/domain/resource-text';
+import { getDistinctName } from '@/domain/text/resource-text';
 import type { AppState, AppStore } from '@/store/app-store';
 import { selectActiveServer, selectResource, selectResources } from '@/store/selectors';
 import { watchState } from '@/store/watch-state';

@@ -1,5 +1,5 @@
-import { getResourceKey } from '@/domain/resource-key';
-import { readDeletedServerIds } from '@/domain/sync-records';
+import { getResourceKey } from '@/domain/resources/resource-key';
+import { readDeletedServerIds } from '@/domain/sync/sync-records';
 import type { AppStore } from '@/store/app-store';
 import { updateDeviceState, writeSyncRecord } from '@/store/mutations';
 import type { Persistence } from '@/store/persistence';

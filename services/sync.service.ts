@@ -3,8 +3,8 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEMO_SERVERS } from '@/constants/demo';
-import { mergeSyncRecords } from '@/domain/sync-merge';
-import { getSyncRecordKey } from '@/domain/sync-records';
+import { mergeSyncRecords } from '@/domain/sync/sync-merge';
+import { getSyncRecordKey } from '@/domain/sync/sync-records';
 import type { AppStore } from '@/store/app-store';
 import { setSyncRecords, updateDeviceState } from '@/store/mutations';
 import { decodeStoredValue, encodeStoredValue } from '@/store/stored-format';

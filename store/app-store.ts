@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readPreferences } from '@/domain/sync-records';
+import { readPreferences } from '@/domain/sync/sync-records';
 import { type DeviceState, deviceStateSchema } from '@/types/device-state';
 import type { Monitor } from '@/types/monitor';
 import type { Preferences } from '@/types/preferences';

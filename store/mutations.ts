@@ -7,7 +7,7 @@ import {
   readPreferences,
   readServers,
   stampSyncRecord,
-} from '@/domain/sync-records';
+} from '@/domain/sync/sync-records';
 import type { DeviceState } from '@/types/device-state';
 import type { Monitor } from '@/types/monitor';
 import type { Resource } from '@/types/resource';

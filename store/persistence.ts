@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { z } from 'zod';
 
-import { getSyncRecordKey } from '@/domain/sync-records';
+import { getSyncRecordKey } from '@/domain/sync/sync-records';
 import type { KeyValueStore } from '@/types/adapters/storage';
 import { deviceStateSchema } from '@/types/device-state';
 import { monitorSchema } from '@/types/monitor';

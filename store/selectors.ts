@@ -1,5 +1,5 @@
 import { DEMO_SERVERS } from '@/constants/demo';
-import { getResourceKey } from '@/domain/resource-key';
+import { getResourceKey } from '@/domain/resources/resource-key';
 import type { Incident } from '@/types/incident';
 import type { Resource, ResourceReference } from '@/types/resource';
 import type { Server } from '@/types/server';

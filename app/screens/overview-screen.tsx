@@ -9,7 +9,7 @@ import { SearchBar } from '@/components/overview/search-bar';
 import { ServerHeader } from '@/components/servers/server-header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { searchResources } from '@/domain/resource-search';
+import { searchResources } from '@/domain/resources/resource-search';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useResources } from '@/hooks/use-resources';
 import { useActiveServer, useServerStatus } from '@/hooks/use-servers';

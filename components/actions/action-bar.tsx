@@ -9,7 +9,7 @@ import {
   isActionAvailable,
   listActionTypes,
   type ResourceActionType,
-} from '@/domain/available-actions';
+} from '@/domain/resources/available-actions';
 import { usePendingAction } from '@/hooks/use-actions';
 import type { Action } from '@/types/action';
 import type { Resource } from '@/types/resource';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
-import { shortenCommit } from '@/domain/deployments';
+import { shortenCommit } from '@/domain/deployments/deployments';
 
 type CommitTextProps = {
   commit: string | null;

@@ -8,8 +8,8 @@ import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
-import { isStopped } from '@/domain/available-actions';
-import { describeContainer } from '@/domain/detail-text';
+import { isStopped } from '@/domain/resources/available-actions';
+import { describeContainer } from '@/domain/text/detail-text';
 import type { ContainerStatus, Resource } from '@/types/resource';
 
 type ContainerListProps = {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { SectionLabel } from '@/components/ui/section-label';
 import { RADII, SPACING } from '@/constants/theme';
-import type { DeployTimes } from '@/domain/deploy-times';
-import { describeDeployTimes } from '@/domain/detail-text';
+import type { DeployTimes } from '@/domain/deployments/deploy-times';
+import { describeDeployTimes } from '@/domain/text/detail-text';
 import { useColors } from '@/hooks/use-colors';
 
 type DeployTimeChartProps = {

@@ -6,7 +6,11 @@ import { AgeText } from '@/components/status/time-text';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconProps } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { describeDeploymentKind, describeEnding, getDeploymentTitle } from '@/domain/detail-text';
+import {
+  describeDeploymentKind,
+  describeEnding,
+  getDeploymentTitle,
+} from '@/domain/text/detail-text';
 import type { Deployment } from '@/types/deployment';
 import { joinLabels } from '@/utils/join-labels';
 

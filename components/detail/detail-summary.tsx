@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { LargeTitle } from '@/components/ui/screen-header';
 import { SPACING } from '@/constants/theme';
-import { describeEnvironment } from '@/domain/detail-text';
+import { describeEnvironment } from '@/domain/text/detail-text';
 import type { HistoryView } from '@/hooks/use-history';
 import type { Resource } from '@/types/resource';
 import type { Server } from '@/types/server';

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { getResourceKey } from '@/domain/resource-key';
+import { getResourceKey } from '@/domain/resources/resource-key';
 import { useResource } from '@/hooks/use-resources';
 import { useServer } from '@/hooks/use-servers';
 import type { Resource, ResourceReference } from '@/types/resource';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getStateAppearance } from '@/components/status/state-appearance';
 import { Chip } from '@/components/ui/chip';
 import { SPACING } from '@/constants/theme';
-import { shortenCommit } from '@/domain/deployments';
+import { shortenCommit } from '@/domain/deployments/deployments';
 import { usePendingAction } from '@/hooks/use-actions';
 import type { HistoryView } from '@/hooks/use-history';
 import type { Resource } from '@/types/resource';

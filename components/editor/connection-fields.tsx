@@ -3,8 +3,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ServerFormValues } from '@/domain/server-form';
-import { getSecretsForAddress, isStoredOrigin } from '@/domain/stored-secrets';
+import type { ServerFormValues } from '@/domain/server-form/server-form';
+import { getSecretsForAddress, isStoredOrigin } from '@/domain/server-form/stored-secrets';
 import type { Credentials } from '@/types/server';
 
 import { FormField } from './form-field';

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { DisclosureRow } from '@/components/ui/disclosure-row';
 import { FormScrollView, ScrollTarget } from '@/components/ui/form-scroll-view';
-import { describeProblem } from '@/domain/problem-text';
+import { describeProblem } from '@/domain/text/problem-text';
 import { useConnectionTest } from '@/hooks/use-connection-test';
 import { useSaveServer } from '@/hooks/use-save-server';
 import { useServerForm } from '@/hooks/use-server-form';

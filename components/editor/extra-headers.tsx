@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { ScrollTarget } from '@/components/ui/form-scroll-view';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SPACING } from '@/constants/theme';
-import type { ServerFormValues } from '@/domain/server-form';
+import type { ServerFormValues } from '@/domain/server-form/server-form';
 
 import { HeaderFields } from './header-fields';
 

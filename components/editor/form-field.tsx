@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { MAX_SERVER_NAME_LENGTH } from '@/constants/limits';
-import type { ServerFormErrorCode, ServerFormValues } from '@/domain/server-form';
+import type { ServerFormErrorCode, ServerFormValues } from '@/domain/server-form/server-form';
 
 type FieldName = FieldPathByValue<ServerFormValues, string>;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenScrollView } from '@/components/ui/screen';
-import { describeProblem } from '@/domain/problem-text';
+import { describeProblem } from '@/domain/text/problem-text';
 import { useAppState } from '@/hooks/use-app-state';
 import { useDeleteServer } from '@/hooks/use-delete-server';
 import { useStoredCredentials } from '@/hooks/use-stored-credentials';

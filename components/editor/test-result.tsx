@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Card, CardList } from '@/components/ui/card';
 import { ScrollTarget } from '@/components/ui/form-scroll-view';
 import { Icon } from '@/components/ui/icon';
-import { describeProblem } from '@/domain/problem-text';
+import { describeProblem } from '@/domain/text/problem-text';
 import { useColors } from '@/hooks/use-colors';
 import type { ConnectionTestState } from '@/hooks/use-connection-test';
 import type { SetupPage } from '@/hooks/use-setup-page-url';

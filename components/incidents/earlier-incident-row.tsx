@@ -7,7 +7,7 @@ import { AgeText } from '@/components/status/time-text';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { MINUTE_MS } from '@/constants/time';
-import { describePreview } from '@/domain/resource-text';
+import { describePreview } from '@/domain/text/resource-text';
 import { useOpenIncidentLog } from '@/hooks/use-open-incident-log';
 import { useDistinctName } from '@/hooks/use-resources';
 import type { Incident } from '@/types/incident';

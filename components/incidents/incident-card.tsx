@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import { isProductionDeployment } from '@/domain/deployments';
+import { isProductionDeployment } from '@/domain/deployments/deployments';
 import { useOpenIncidentLog } from '@/hooks/use-open-incident-log';
 import { useServices } from '@/hooks/use-services';
 import type { IncidentGroup } from '@/types/incident';

@@ -6,7 +6,7 @@ import { AgeText } from '@/components/status/time-text';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
-import { describePreview } from '@/domain/resource-text';
+import { describePreview } from '@/domain/text/resource-text';
 import { useDistinctName } from '@/hooks/use-resources';
 import type { IncidentGroup } from '@/types/incident';
 import { joinLabels } from '@/utils/join-labels';

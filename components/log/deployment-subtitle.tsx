@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ElapsedText } from '@/components/status/time-text';
 import { AppText } from '@/components/ui/app-text';
-import { getDurationSeconds, shortenCommit } from '@/domain/deployments';
-import { describePhase } from '@/domain/resource-text';
+import { getDurationSeconds, shortenCommit } from '@/domain/deployments/deployments';
+import { describePhase } from '@/domain/text/resource-text';
 import { useServerClock } from '@/hooks/use-clock';
 import type { Deployment, DeploymentPhase } from '@/types/deployment';
 import { formatDuration } from '@/utils/format-time';

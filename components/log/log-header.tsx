@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { LogOptions } from '@/domain/log/log-document';
-import { describePreview } from '@/domain/resource-text';
+import { describePreview } from '@/domain/text/resource-text';
 import { useDistinctName } from '@/hooks/use-resources';
 import { joinLabels } from '@/utils/join-labels';
 

@@ -5,7 +5,7 @@ import type { LabelledAction } from '@/components/ui/banner';
 import type { IconName } from '@/components/ui/icon';
 import { MAX_RESPONSE_MEGABYTES } from '@/constants/limits';
 import type { Tone } from '@/constants/theme';
-import { describeProblem, type ProblemText } from '@/domain/problem-text';
+import { describeProblem, type ProblemText } from '@/domain/text/problem-text';
 import type { LogState } from '@/services/log/log-state';
 import type { LogReference } from '@/services/log.service';
 import type { ServerProblem } from '@/types/server-error';

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { SPRING } from '@/constants/theme';
-import { getUrgencyGroup, URGENCY_GROUPS } from '@/domain/urgency';
+import { getUrgencyGroup, URGENCY_GROUPS } from '@/domain/resources/urgency';
 import type { Resource } from '@/types/resource';
 
 type GroupChangeAnimationProps = {

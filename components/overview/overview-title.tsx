@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LargeTitle } from '@/components/ui/screen-header';
-import { countFailedPreviews, describeCounts, getHeadline } from '@/domain/server-summary';
+import { countFailedPreviews, describeCounts, getHeadline } from '@/domain/text/server-summary';
 import { useResources } from '@/hooks/use-resources';
 import { useServerStatus } from '@/hooks/use-servers';
 import type { IncidentGroup } from '@/types/incident';

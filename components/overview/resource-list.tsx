@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { screenStyles } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
-import { groupByUrgency, URGENCY_GROUPS } from '@/domain/urgency';
+import { groupByUrgency, URGENCY_GROUPS } from '@/domain/resources/urgency';
 import { useAppState } from '@/hooks/use-app-state';
 import type { Refresh } from '@/hooks/use-refresh';
 import type { Resource, UrgencyGroup } from '@/types/resource';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getStateAppearance } from '@/components/status/state-appearance';
 import { AppText } from '@/components/ui/app-text';
 import { TONES } from '@/constants/theme';
-import { describeLocation, describePhase, describePreview } from '@/domain/resource-text';
+import { describeLocation, describePhase, describePreview } from '@/domain/text/resource-text';
 import type { Resource } from '@/types/resource';
 import { formatDuration } from '@/utils/format-time';
 import { joinLabels } from '@/utils/join-labels';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, RADII } from '@/constants/theme';
-import { countByUrgency } from '@/domain/urgency';
+import { countByUrgency } from '@/domain/resources/urgency';
 import { useColors } from '@/hooks/use-colors';
 import { useResources } from '@/hooks/use-resources';
 import { useServerStatus } from '@/hooks/use-servers';

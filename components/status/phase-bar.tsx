@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
-import { getProgressStep, PROGRESS_STEP_COUNT } from '@/domain/deployment-progress';
+import { getProgressStep, PROGRESS_STEP_COUNT } from '@/domain/deployments/deployment-progress';
 import { useColors } from '@/hooks/use-colors';
 import type { ActiveDeployment } from '@/types/deployment';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, type LabelledAction } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
-import { describeProblem, needsServerEdit } from '@/domain/problem-text';
+import { describeProblem, needsServerEdit } from '@/domain/text/problem-text';
 import { useClock } from '@/hooks/use-clock';
 import { useLocale } from '@/hooks/use-locale';
 import { useRefresh } from '@/hooks/use-refresh';

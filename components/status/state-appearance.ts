@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
-import { type DisplayState, getDisplayState } from '@/domain/resource-text';
-import { getUrgencyGroup, GROUP_TONES } from '@/domain/urgency';
+import { getUrgencyGroup, GROUP_TONES } from '@/domain/resources/urgency';
+import { type DisplayState, getDisplayState } from '@/domain/text/resource-text';
 import type { Resource, ResourceKind } from '@/types/resource';
 
 export interface StateAppearance {

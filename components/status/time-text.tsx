@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, type AppTextProps } from '@/components/ui/app-text';
 import { SECOND_MS } from '@/constants/time';
-import { getDurationSeconds } from '@/domain/deployments';
+import { getDurationSeconds } from '@/domain/deployments/deployments';
 import { useServerClock } from '@/hooks/use-clock';
 import type { Deployment } from '@/types/deployment';
 import { formatAge, formatDuration } from '@/utils/format-time';

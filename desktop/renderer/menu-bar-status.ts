@@ -1,11 +1,12 @@
-import { describeProblem } from '@/domain/problem-text';
-import { describeCounts, isStale } from '@/domain/server-summary';
-import { countByUrgency } from '@/domain/urgency';
+import type { TFunction } from 'i18next';
+
+import { countByUrgency } from '@/domain/resources/urgency';
+import { describeProblem } from '@/domain/text/problem-text';
+import { describeCounts, isStale } from '@/domain/text/server-summary';
 import type { AppState } from '@/store/app-store';
 import { selectPollStatus, selectResources, selectServers } from '@/store/selectors';
 import type { Server } from '@/types/server';
 import { joinLabels } from '@/utils/join-labels';
-import type { TFunction } from 'i18next';
 
 import type { MenuBarIcon, MenuBarStatus } from '../ipc/types';
 

@@ -1,7 +1,8 @@
-import { describeProblem } from '@/domain/problem-text';
-import { addServer } from '@/test/support/test-device';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { describeProblem } from '@/domain/text/problem-text';
+import { addServer } from '@/test/support/test-device';
 
 import { overrideKeychainAdvice } from './keychain-advice';
 import { createTestComputer, startTestRenderer, startTestShell } from '../test/test-shell';

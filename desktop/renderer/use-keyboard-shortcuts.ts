@@ -1,9 +1,10 @@
-import { describeProblem } from '@/domain/problem-text';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeProblem } from '@/domain/text/problem-text';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
 import { selectActiveServer, selectPollStatus } from '@/store/selectors';
-import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { refreshAllServers } from './menu-bar.service';
 import type { ShellConnection } from './shell-connection';

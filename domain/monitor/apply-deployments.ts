@@ -5,7 +5,7 @@ import type { HistoryCursor, Monitor } from '@/types/monitor';
 import type { MonitorEvent } from '@/types/monitor-event';
 import { getAgeMs, toTimestamp } from '@/utils/timestamp';
 
-import { isActiveDeployment, isProductionDeployment } from '../deployments';
+import { isActiveDeployment, isProductionDeployment } from '../deployments/deployments';
 import { fixesFailure } from '../incidents';
 import { isTracked, trackDeployment, untrackDeployment } from './active-deployments';
 import { summarizeDeployment } from './deployment-summary';

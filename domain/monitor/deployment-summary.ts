@@ -3,8 +3,12 @@ import type { Deployment } from '@/types/deployment';
 import type { ResourceRecord } from '@/types/resource';
 import { getAgeMs, toTimestamp } from '@/utils/timestamp';
 
-import { getDurationSeconds, isFullBuildSuccess, isProductionSuccess } from '../deployments';
 import { isLaterDeployment } from './deployment-order';
+import {
+  getDurationSeconds,
+  isFullBuildSuccess,
+  isProductionSuccess,
+} from '../deployments/deployments';
 
 const MAX_RECENT_DURATION_COUNT = 5;
 

@@ -10,7 +10,7 @@ import type {
 } from '@/types/resource';
 import { groupBy } from '@/utils/group-by';
 
-import { getUsualDurationSeconds, isProductionDeployment } from '../deployments';
+import { getUsualDurationSeconds, isProductionDeployment } from '../deployments/deployments';
 
 const STATUS_BY_CONTAINER_STATE: Record<ResourceDetails['containerState'], ResourceStatus> = {
   running: 'running',

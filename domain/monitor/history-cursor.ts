@@ -1,7 +1,7 @@
 import type { Deployment } from '@/types/deployment';
 import type { HistoryCursor, Monitor } from '@/types/monitor';
 
-import { isProductionSuccess } from '../deployments';
+import { isProductionSuccess } from '../deployments/deployments';
 import { fixesFailure } from '../incidents';
 import { isTracked } from './active-deployments';
 import { hasStartedAfter } from './deployment-order';

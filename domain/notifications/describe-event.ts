@@ -7,8 +7,8 @@ import type { MonitorEvent } from '@/types/monitor-event';
 import type { Resource } from '@/types/resource';
 import { joinLabels } from '@/utils/join-labels';
 
-import { describeProblem } from '../problem-text';
-import { describePreview, getDistinctName } from '../resource-text';
+import { describeProblem } from '../text/problem-text';
+import { describePreview, getDistinctName } from '../text/resource-text';
 
 export interface EventContext {
   serverName: string;

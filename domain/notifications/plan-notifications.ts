@@ -5,7 +5,7 @@ import { groupBy } from '@/utils/group-by';
 import { joinLabels } from '@/utils/join-labels';
 
 import { describeEvent, type EventContext } from './describe-event';
-import { getResourceKey } from '../resource-key';
+import { getResourceKey } from '../resources/resource-key';
 
 const MAX_UNGROUPED_COUNT = 5;
 /** Android shows about 50 notifications per app and drops later ones, so a burst must leave room. */

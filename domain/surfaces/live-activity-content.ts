@@ -7,11 +7,9 @@ import type { ServerState } from '@/types/server-state';
 import { formatClockTime, formatDuration } from '@/utils/format-time';
 import { joinLabels } from '@/utils/join-labels';
 
-import { getProgressStep, PROGRESS_STEP_COUNT } from '../deployment-progress';
-import { getDurationSeconds } from '../deployments';
+import { getProgressStep, PROGRESS_STEP_COUNT } from '../deployments/deployment-progress';
+import { getDurationSeconds } from '../deployments/deployments';
 import { buildLink } from '../links';
-import { describePhase, describePreview } from '../resource-text';
-import { getStaleTimeMs } from '../server-summary';
 import {
   DEPLOYMENT_APPEARANCES,
   describeOutcome,
@@ -19,6 +17,8 @@ import {
   getShortName,
   toDeviceTimeMs,
 } from './surface-text';
+import { describePhase, describePreview } from '../text/resource-text';
+import { getStaleTimeMs } from '../text/server-summary';
 
 export type DeploymentOutcome = Pick<Deployment, 'uuid' | 'status' | 'startedAt' | 'finishedAt'>;
 

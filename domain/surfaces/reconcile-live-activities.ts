@@ -4,14 +4,14 @@ import type { Locale } from '@/types/locale';
 import type { Monitor } from '@/types/monitor';
 import type { ServerState } from '@/types/server-state';
 
-import { isActiveDeployment } from '../deployments';
-import { isTracked } from '../monitor/active-deployments';
-import { getResourceKey } from '../resource-key';
 import {
   buildEndedActivity,
   buildRunningActivity,
   type DeploymentOutcome,
 } from './live-activity-content';
+import { isActiveDeployment } from '../deployments/deployments';
+import { isTracked } from '../monitor/active-deployments';
+import { getResourceKey } from '../resources/resource-key';
 
 export interface ReconcileInput {
   servers: ServerState[];

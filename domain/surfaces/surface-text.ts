@@ -9,8 +9,8 @@ import { joinLabels } from '@/utils/join-labels';
 import { truncateText } from '@/utils/truncate-text';
 
 import { groupIncidents } from '../incidents';
-import { getDistinctName } from '../resource-text';
-import { countFailedPreviews, getHeadline } from '../server-summary';
+import { getDistinctName } from '../text/resource-text';
+import { countFailedPreviews, getHeadline } from '../text/server-summary';
 
 export const DEPLOYMENT_APPEARANCES: Record<Deployment['status'], StatusAppearance> = {
   queued: { icon: 'progress', tone: 'accent' },

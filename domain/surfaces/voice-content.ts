@@ -8,11 +8,11 @@ import type { VoiceApp, VoiceReport, VoiceStatus } from '@/types/voice';
 import { groupBy } from '@/utils/group-by';
 import { joinLabels } from '@/utils/join-labels';
 
-import { describeProblem } from '../problem-text';
-import { getResourceKey } from '../resource-key';
-import { describeLocation, getDisplayState, getDistinctName } from '../resource-text';
-import { describeCounts } from '../server-summary';
 import { describeServer, getServerHeadline, joinSentences } from './surface-text';
+import { getResourceKey } from '../resources/resource-key';
+import { describeProblem } from '../text/problem-text';
+import { describeLocation, getDisplayState, getDistinctName } from '../text/resource-text';
+import { describeCounts } from '../text/server-summary';
 
 interface NamedApp {
   id: string;

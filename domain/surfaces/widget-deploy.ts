@@ -8,13 +8,13 @@ import type { StatusAppearance, WidgetDeploy } from '@/types/widget-snapshot';
 import { formatClockTime } from '@/utils/format-time';
 
 import { buildLink } from '../links';
-import { describePhase } from '../resource-text';
 import {
   DEPLOYMENT_APPEARANCES,
   describeOutcome,
   getShortName,
   toDeviceTimeMs,
 } from './surface-text';
+import { describePhase } from '../text/resource-text';
 
 /** The conditions under which one entry of the snapshot is shown. */
 export interface EntryContext {

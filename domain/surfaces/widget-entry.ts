@@ -7,8 +7,6 @@ import { formatClockTime } from '@/utils/format-time';
 import { joinLabels } from '@/utils/join-labels';
 
 import { buildLink } from '../links';
-import { describeCounts } from '../server-summary';
-import { countByUrgency, getUrgencyGroup, GROUP_TONES, URGENCY_GROUPS } from '../urgency';
 import {
   DEPLOYMENT_APPEARANCES,
   describeServer,
@@ -17,6 +15,8 @@ import {
   joinSentences,
 } from './surface-text';
 import { buildWidgetDeploy, type EntryContext, OUTDATED_APPEARANCE } from './widget-deploy';
+import { countByUrgency, getUrgencyGroup, GROUP_TONES, URGENCY_GROUPS } from '../resources/urgency';
+import { describeCounts } from '../text/server-summary';
 
 /** A server as the widget last saw it. `problemTitle` can stem from an earlier launch. */
 export interface WidgetSource {

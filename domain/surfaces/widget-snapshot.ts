@@ -12,9 +12,9 @@ import {
 } from '@/types/widget-snapshot';
 import { getAgeMs } from '@/utils/timestamp';
 
-import { describeProblem } from '../problem-text';
-import { getStaleTimeMs } from '../server-summary';
 import { buildEmptyEntry, buildStatusEntry, type WidgetSource } from './widget-entry';
+import { describeProblem } from '../text/problem-text';
+import { getStaleTimeMs } from '../text/server-summary';
 
 function buildEntries(source: WidgetSource | null, locale: Locale): WidgetSnapshot['entries'] {
   if (!source?.fetchedAt) return [buildEmptyEntry(source, locale.t)];

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
-import { isActiveDeployment } from '@/domain/deployments';
+import { isActiveDeployment } from '@/domain/deployments/deployments';
 import { isTracked, trackDeployment } from '@/domain/monitor/active-deployments';
 import { isUnreported } from '@/domain/monitor/apply-deployments';
 import { toServerProblem } from '@/domain/server-problems';

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
-import { isStopped } from '@/domain/available-actions';
+import { isStopped } from '@/domain/resources/available-actions';
 import type { ActionOutcome, ContainerActionType } from '@/types/action';
 import type { Resource, ResourceReference } from '@/types/resource';
 

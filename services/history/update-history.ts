@@ -1,6 +1,6 @@
 import { MAX_HISTORY_LENGTH } from '@/constants/limits';
-import { isActiveDeployment } from '@/domain/deployments';
-import { countUnreadRows, EMPTY_HISTORY, mergeDeployments } from '@/domain/history';
+import { isActiveDeployment } from '@/domain/deployments/deployments';
+import { countUnreadRows, EMPTY_HISTORY, mergeDeployments } from '@/domain/deployments/history';
 import { isTracked } from '@/domain/monitor/active-deployments';
 import { hasErrorKind } from '@/domain/server-problems';
 import type { Deployment } from '@/types/deployment';

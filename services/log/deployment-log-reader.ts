@@ -1,7 +1,7 @@
 import { LOG_COMPLETION_DELAY_MS } from '@/constants/polling';
 import { SECOND_MS } from '@/constants/time';
 import { findDeploymentPhase } from '@/domain/deployment-phase';
-import { isActiveDeployment } from '@/domain/deployments';
+import { isActiveDeployment } from '@/domain/deployments/deployments';
 import { indexLog } from '@/domain/log/index-log';
 import { findCauseRow } from '@/domain/log/log-cause';
 import type { LogRow } from '@/domain/log/log-document';

@@ -3,7 +3,7 @@ import {
   type FakeCoolify,
   type FakeCoolifyOptions,
 } from '@/dev/fake-coolify/fake-coolify';
-import { getResourceKey } from '@/domain/resource-key';
+import { getResourceKey } from '@/domain/resources/resource-key';
 import { selectResource } from '@/store/selectors';
 import type { Action } from '@/types/action';
 

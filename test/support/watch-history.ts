@@ -1,5 +1,5 @@
 import type { FakeCoolify } from '@/dev/fake-coolify/fake-coolify';
-import { getResourceKey } from '@/domain/resource-key';
+import { getResourceKey } from '@/domain/resources/resource-key';
 
 import { createFakeWithApps, watchServer } from './watch-server';
 

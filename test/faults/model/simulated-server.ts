@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import type { FakeDeployment } from '@/dev/fake-coolify/controls/deployment-controls';
 import { createFakeCoolify } from '@/dev/fake-coolify/fake-coolify';
 import type { Fault } from '@/dev/fake-coolify/faults';
-import { isActiveDeployment } from '@/domain/deployments';
+import { isActiveDeployment } from '@/domain/deployments/deployments';
 
 /** Coolify's scheduler runs the cleanup some time after 00:00 UTC. */
 const CLEANUP_DELAY_MS = 4 * MINUTE_MS;

@@ -2,7 +2,7 @@ import { type Preferences, preferencesSchema } from '@/types/preferences';
 import type { Server } from '@/types/server';
 import type { SyncRecord, SyncRecordContent, SyncRecords } from '@/types/sync-record';
 
-import { getResourceKey } from './resource-key';
+import { getResourceKey } from '../resources/resource-key';
 
 /** iCloud limits a key to 64 bytes, which a whole server id and a resource uuid would exceed. */
 const SERVER_ID_SUFFIX_LENGTH = 12;

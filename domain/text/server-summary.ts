@@ -5,8 +5,8 @@ import type { IncidentGroup } from '@/types/incident';
 import type { Resource } from '@/types/resource';
 import { joinLabels } from '@/utils/join-labels';
 
-import { isProductionDeployment } from './deployments';
-import { countByUrgency } from './urgency';
+import { isProductionDeployment } from '../deployments/deployments';
+import { countByUrgency } from '../resources/urgency';
 
 /** Data counts as current for this long after the next poll was due. */
 const STALE_GRACE_MS = 3 * MINUTE_MS;

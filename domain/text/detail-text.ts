@@ -6,9 +6,9 @@ import type { ServerProblem } from '@/types/server-error';
 import { formatDuration } from '@/utils/format-time';
 import { joinLabels } from '@/utils/join-labels';
 
-import { type DeployTimes, getEndedDurationSeconds } from './deploy-times';
 import { describeProblem } from './problem-text';
 import { describePreview } from './resource-text';
+import { type DeployTimes, getEndedDurationSeconds } from '../deployments/deploy-times';
 
 /** "Shop · production". Unlike a row of the Overview, it always names the environment. */
 export function describeEnvironment({ projectName, name }: Environment): string {

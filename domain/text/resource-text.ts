@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ActiveDeployment, Deployment } from '@/types/deployment';
 import type { Resource } from '@/types/resource';
 
-import { isProductionDeployment } from './deployments';
+import { isProductionDeployment } from '../deployments/deployments';
 
 /** The one word that describes a resource, each with its own label and icon. */
 export type DisplayState =
