@@ -1,4 +1,3 @@
-
 import { NotificationCard } from '@/components/notifications/notification-card';
 import { screenStyles } from '@/components/ui/screen';
 import { SpringPressable } from '@/components/ui/spring-pressable';
