@@ -30,7 +30,7 @@ interface BackgroundServiceDependencies {
   polling: PollService;
   notifications: NotificationService;
   initialize: () => Promise<void>;
-  /** Resolves once the widget and the live activities show the current state. */
+  /** Resolves once the widgets and the other system surfaces show the current state. */
   waitForSystemSurfaces: () => Promise<void>;
 }
 

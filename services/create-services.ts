@@ -58,10 +58,10 @@ export function createServices(adapters: Adapters): Services {
   const history = createHistoryService({ store, connections, polling });
   const sync = createSyncService(store, adapters);
   const links = createLinkService(adapters);
-  const quickActions = createQuickActionService({ adapters, store, locale });
   const widget = createWidgetService({ adapters, store, locale });
   const systemSurfaces = [
     widget,
+    createQuickActionService({ adapters, store, locale }),
     createLiveActivityService({ adapters, store, locale, connections }),
     createVoiceService({ adapters, store, locale, links }),
   ];
@@ -96,7 +96,6 @@ export function createServices(adapters: Adapters): Services {
     servers.watchDeletions();
     sync.watchChanges();
     notifications.watchChannelNames();
-    quickActions.watchActions();
     background.watchSchedule();
     systemSurfaces.forEach((surface) => surface.watchChanges());
   }

@@ -72,6 +72,7 @@ export function createLiveActivityService(dependencies: LiveActivityDependencies
   async function updateLiveActivities(): Promise<void> {
     const { liveActivities } = adapters;
     if (!liveActivities) return;
+    await liveActivities.setChannelName?.(locale.getLocale().t('surfaces.activity.channel'));
     const plan = await createPlan(liveActivities);
     const unchanged = plan.update.filter((activity) =>
       shownContents.some((content) => isEqual(content, activity)),

@@ -1,28 +1,23 @@
-import { createFakeCoolify } from '@/dev/fake-coolify/fake-coolify';
 import { installFakeClock } from '@/test/support/fake-clock';
-import { addServer, createTestDevice } from '@/test/support/test-device';
-import { createFakeWithApps, pollAfter, watchServer } from '@/test/support/watch-server';
-import type { QuickAction } from '@/types/adapters/launcher';
+import { pollSurfaces, waitForSurfaces, watchSurfaces } from '@/test/support/surface-device';
+import { addServer } from '@/test/support/test-device';
+import { createFakeWithApps } from '@/test/support/watch-server';
 
 installFakeClock();
 
 async function watchWithLauncher() {
-  const setActions = jest.fn(async (_: QuickAction[]) => {});
-  const fake = createFakeWithApps('docs', 'storefront');
-  const otherFake = createFakeCoolify({ baseUrl: 'https://staging.example.com' });
-  const quickActions = { setActions, onOpen: () => () => {} };
-  const watched = await watchServer(fake, createTestDevice([fake, otherFake], { quickActions }));
+  const watched = await watchSurfaces(createFakeWithApps('docs', 'storefront'));
+  const { setActions } = watched.quickActions;
   return {
     ...watched,
-    otherFake,
     setActions,
     getTitles: () => setActions.mock.lastCall[0].map(({ title }) => title),
-    setFavourite(resourceUuid: string, isFavourite = true) {
+    async setFavourite(resourceUuid: string, isFavourite = true) {
       watched.services.preferences.setFavourite(
         { serverId: watched.serverId, resourceUuid },
         isFavourite,
       );
-      jest.advanceTimersByTime(1000);
+      await jest.advanceTimersByTimeAsync(1000);
     },
   };
 }
@@ -30,7 +25,7 @@ async function watchWithLauncher() {
 it('offers the Overview, Incidents and the favourite', async () => {
   const { serverId, setActions, setFavourite } = await watchWithLauncher();
 
-  setFavourite('docs');
+  await setFavourite('docs');
 
   expect(setActions).toHaveBeenLastCalledWith([
     { id: 'overview', title: 'Overview', url: 'pierlight://overview' },
@@ -42,36 +37,36 @@ it('offers the Overview, Incidents and the favourite', async () => {
 it('offers the favourite that was starred first', async () => {
   const { getTitles, setFavourite } = await watchWithLauncher();
 
-  setFavourite('storefront');
-  setFavourite('docs');
+  await setFavourite('storefront');
+  await setFavourite('docs');
 
   expect(getTitles()).toEqual(['Overview', 'Incidents', 'storefront']);
 });
 
 it('leaves out the favourite once its star is removed', async () => {
   const { getTitles, setFavourite } = await watchWithLauncher();
-  setFavourite('docs');
+  await setFavourite('docs');
 
-  setFavourite('docs', false);
+  await setFavourite('docs', false);
 
   expect(getTitles()).toEqual(['Overview', 'Incidents']);
 });
 
 it('leaves out a favourite that was deleted on the server', async () => {
   const { fake, services, getTitles, setFavourite } = await watchWithLauncher();
-  setFavourite('docs');
+  await setFavourite('docs');
 
   fake.removeResource('docs');
-  await pollAfter(services);
+  await pollSurfaces(services);
 
   expect(getTitles()).toEqual(['Overview', 'Incidents']);
 });
 
 it('leaves out the favourites of a server that is not active', async () => {
-  const { otherFake, services, getTitles, setFavourite } = await watchWithLauncher();
-  setFavourite('docs');
+  const { staging, services, getTitles, setFavourite } = await watchWithLauncher();
+  await setFavourite('docs');
 
-  await addServer(services, otherFake, { name: 'Staging' });
+  await addServer(services, staging, { name: 'Staging' });
 
   expect(getTitles()).toEqual(['Overview', 'Incidents']);
 });
@@ -88,16 +83,28 @@ it("follows the app's language", async () => {
   const { services, getTitles } = await watchWithLauncher();
 
   services.preferences.setPreference('language', 'de');
+  await waitForSurfaces();
 
   expect(getTitles()).toEqual(['Übersicht', 'Vorfälle']);
 });
 
-it('leaves the launcher alone when a poll changes no action', async () => {
+it('does not set the actions again when a poll changes none', async () => {
   const { fake, services, setActions } = await watchWithLauncher();
   setActions.mockClear();
 
   fake.setStatus('docs', 'exited');
-  await pollAfter(services);
+  await pollSurfaces(services);
 
   expect(setActions).not.toHaveBeenCalled();
+});
+
+it('sets the actions again after the next poll when the launcher refused them', async () => {
+  const { services, setActions, setFavourite } = await watchWithLauncher();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  setActions.mockClear().mockRejectedValueOnce(new Error('No activity'));
+  await setFavourite('docs');
+
+  await pollSurfaces(services);
+
+  expect(setActions).toHaveBeenCalledTimes(2);
 });

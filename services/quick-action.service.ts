@@ -3,25 +3,16 @@ import type { TFunction } from 'i18next';
 
 import { buildLink } from '@/domain/links';
 import { getDistinctName } from '@/domain/text/resource-text';
-import type { AppState, AppStore } from '@/store/app-store';
+import type { AppState } from '@/store/app-store';
 import { selectActiveServer, selectResource, selectResources } from '@/store/selectors';
-import { watchState } from '@/store/watch-state';
-import type { Adapters } from '@/types/adapters/adapters';
 import type { QuickAction } from '@/types/adapters/launcher';
 import type { Resource } from '@/types/resource';
 
-import type { LocaleService } from './locale.service';
-
-export interface QuickActionService {
-  /** Follows the language, the active server and its favourites. Call it once. */
-  watchActions(): void;
-}
-
-interface QuickActionServiceDependencies {
-  adapters: Pick<Adapters, 'quickActions'>;
-  store: AppStore;
-  locale: LocaleService;
-}
+import {
+  createSurfaceUpdater,
+  type SurfaceDependencies,
+  type SurfaceService,
+} from './surfaces/surface-updater';
 
 /** The one that was starred first. The Overview's order would change with each deployment. */
 function selectFirstFavourite(state: AppState, serverId: string): Resource | undefined {
@@ -47,30 +38,15 @@ function buildActions(state: AppState, t: TFunction): QuickAction[] {
   return [...tabActions, { id: 'favourite', title, url }];
 }
 
-export function createQuickActionService({
-  adapters: { quickActions },
-  store,
-  locale,
-}: QuickActionServiceDependencies): QuickActionService {
-  let currentActions: QuickAction[] | null = null;
+export function createQuickActionService(dependencies: SurfaceDependencies): SurfaceService {
+  const { adapters, store, locale } = dependencies;
+  let shownActions: QuickAction[] | null = null;
 
-  function updateActions(): void {
+  async function updateQuickActions(): Promise<void> {
     const actions = buildActions(store.getState(), locale.getLocale().t);
-    if (isEqual(actions, currentActions)) return;
-    currentActions = actions;
-    quickActions
-      ?.setActions(actions)
-      .catch((error: unknown) => console.warn('setActions failed.', error));
+    if (!isEqual(actions, shownActions)) await adapters.quickActions?.setActions(actions);
+    shownActions = actions;
   }
 
-  return {
-    watchActions() {
-      watchState(
-        store,
-        (state) => [selectActiveServer(state), state.syncRecords, state.resources],
-        updateActions,
-      );
-      locale.onLocaleChange(updateActions);
-    },
-  };
+  return createSurfaceUpdater(dependencies, updateQuickActions);
 }

@@ -25,6 +25,4 @@ export interface LiveActivity {
   state: LiveActivityState;
   /** When a running activity becomes unconfirmed, or an ended one is removed. */
   expiresAtMs: number;
-  /** Names the channel that Android lists in its settings. */
-  channelName: string;
 }

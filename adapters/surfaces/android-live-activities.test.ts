@@ -19,7 +19,6 @@ const ACTIVITY: LiveActivity = {
     url: 'pierlight://overview',
   },
   expiresAtMs: NOW_MS + 3 * MINUTE_MS,
-  channelName: 'Running deploys',
 };
 const ENDED_ACTIVITY: LiveActivity = {
   ...ACTIVITY,
@@ -72,7 +71,9 @@ describe('a running activity', () => {
   });
 
   it('has a silent channel with a translated name', async () => {
-    const { nativeModule } = await startActivity();
+    const { activities, nativeModule } = loadAdapter();
+
+    await activities.setChannelName('Running deploys');
 
     expect([...nativeModule.channels.values()]).toMatchObject([
       { name: 'Running deploys', importance: 2 },

@@ -65,15 +65,18 @@ function buildRunningNotification(activity: LiveActivity, isConfirmed: boolean):
   });
 }
 
-/** A notification has no stale date, so a scheduled one replaces it when it expires. */
-async function showRunningActivity(activity: LiveActivity): Promise<void> {
-  const { expiresAtMs, channelName } = activity;
+async function setChannelName(name: string): Promise<void> {
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: channelName,
+    name,
     importance: AndroidImportance.LOW,
     badge: false,
   });
+}
+
+/** A notification has no stale date, so a scheduled one replaces it when it expires. */
+async function showRunningActivity(activity: LiveActivity): Promise<void> {
+  const { expiresAtMs } = activity;
   const isConfirmed = expiresAtMs > Date.now();
   if (isConfirmed) {
     await notifee.createTriggerNotification(buildRunningNotification(activity, false), {
@@ -116,6 +119,7 @@ export function createAndroidLiveActivities(): LiveActivities {
 
   return {
     listActivities,
+    setChannelName,
     async canStartActivity() {
       const { authorizationStatus } = await notifee.getNotificationSettings();
       return authorizationStatus === AuthorizationStatus.AUTHORIZED;

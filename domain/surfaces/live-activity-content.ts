@@ -35,7 +35,7 @@ type ActivityDetails = Pick<
   Pick<LiveActivity, 'expiresAtMs'>;
 
 function buildActivity(
-  { state, resource, locale }: ActivitySource,
+  { state, resource }: ActivitySource,
   deployment: DeploymentOutcome,
   { expiresAtMs, ...details }: ActivityDetails,
 ): LiveActivity {
@@ -52,7 +52,6 @@ function buildActivity(
       url: buildLink({ screen: 'deploymentLog', ...target }),
     },
     expiresAtMs,
-    channelName: locale.t('surfaces.activity.channel'),
   };
 }
 

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 
+import type { QuickAction } from '@/types/adapters/launcher';
 import type { LiveActivity } from '@/types/live-activity';
 import type { VoiceApp, VoiceStatus } from '@/types/voice';
 import type { WidgetSnapshot } from '@/types/widget-snapshot';
@@ -22,6 +23,7 @@ export function createFakeLiveActivities() {
     running,
     ended,
     listActivities: async () => [...running.values()].map(({ target }) => target),
+    setChannelName: jest.fn(async (_name: string) => undefined),
     canStartActivity: jest.fn(async () => true),
     startActivity: jest.fn(showActivity),
     updateActivity: jest.fn(showActivity),
@@ -50,5 +52,12 @@ export function createFakeVoiceIntents() {
       pendingActions.push(pendingAction);
       events.emit('action');
     },
+  };
+}
+
+export function createFakeQuickActions() {
+  return {
+    setActions: jest.fn(async (_actions: QuickAction[]) => undefined),
+    onOpen: () => () => undefined,
   };
 }

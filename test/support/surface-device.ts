@@ -6,6 +6,7 @@ import { addServer, createTestDevice, launchServices } from './test-device';
 import { createFakeWithApps, pollAfter } from './watch-server';
 import {
   createFakeLiveActivities,
+  createFakeQuickActions,
   createFakeVoiceIntents,
   createFakeWidgets,
 } from '../fakes/fake-surfaces';
@@ -20,13 +21,14 @@ export async function pollSurfaces(services: Services, elapsedMs?: number) {
   await waitForSurfaces();
 }
 
-/** A phone with all three surfaces. `staging` is a second server that it can reach. */
+/** A phone with every system surface. `staging` is a second server that it can reach. */
 export function createSurfaceDevice(fake: FakeCoolify = createFakeWithApps('storefront')) {
   const staging = createFakeCoolify({ baseUrl: 'https://staging.example.com' });
   const surfaces = {
     widgets: createFakeWidgets(),
     liveActivities: createFakeLiveActivities(),
     voiceIntents: createFakeVoiceIntents(),
+    quickActions: createFakeQuickActions(),
   };
   const device = createTestDevice([fake, staging], surfaces);
   return {

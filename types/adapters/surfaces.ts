@@ -11,6 +11,8 @@ export interface Widgets {
 export interface LiveActivities {
   /** The running activities, including those of an earlier launch, without the dismissed ones. */
   listActivities(): Promise<LiveActivityTarget[]>;
+  /** Creates or renames the channel that Android lists in its settings. Call it before a start. */
+  setChannelName?(name: string): Promise<void>;
   canStartActivity(): Promise<boolean>;
   startActivity(activity: LiveActivity): Promise<void>;
   updateActivity(activity: LiveActivity): Promise<void>;
