@@ -1,10 +1,9 @@
 import type { NotificationTarget } from '@/types/adapters/notifications';
-import type { AppLink, LinkedAction } from '@/types/app-link';
+import { type AppLink, LINKED_ACTIONS } from '@/types/app-link';
 
 const LINK_PREFIX = 'pierlight://';
 const DEVELOPMENT_CLIENT_PREFIX = `${LINK_PREFIX}expo-development-client`;
 const MAX_LINK_LENGTH = 1024;
-const LINKED_ACTIONS: LinkedAction[] = ['redeploy', 'restart'];
 
 /**
  * Any app can send a link, and its identifiers end up in request paths. Coolify decodes `%2F`

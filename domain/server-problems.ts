@@ -25,3 +25,9 @@ export function toServerProblem(error: unknown): ServerProblem {
   const { kind, ability, retryAtMs, serverMessage } = error;
   return { kind, ability, retryAtMs, serverMessage };
 }
+
+/** For a `catch` whose request may fail. Like `toServerProblem`, it rethrows any other error. */
+export function ignoreServerError(error: unknown): null {
+  if (!(error instanceof ServerError)) throw error;
+  return null;
+}

@@ -1,3 +1,4 @@
+import { listSecrets } from '@/domain/credentials';
 import type { AppStore } from '@/store/app-store';
 import { selectServer } from '@/store/selectors';
 import type { Fetch } from '@/types/adapters/network';
@@ -35,7 +36,7 @@ export function createConnectionService(
     if (!credentials) throw new ServerError({ kind: 'tokenMissing' });
     return {
       client: createCoolifyClient(fetch, credentials),
-      secrets: [credentials.token, ...credentials.extraHeaders.map(({ value }) => value)],
+      secrets: listSecrets(credentials),
     };
   }
 

@@ -5,6 +5,7 @@ import {
   planNotifications,
   type PlannedNotification,
 } from '@/domain/notifications/plan-notifications';
+import { describeServer } from '@/domain/surfaces/surface-text';
 import type { AppStore } from '@/store/app-store';
 import { updateMonitor } from '@/store/mutations';
 import { selectResources, selectServer } from '@/store/selectors';
@@ -13,7 +14,6 @@ import type { NotificationPermission } from '@/types/adapters/notifications';
 import type { Unsubscribe } from '@/types/adapters/system';
 import type { Monitor } from '@/types/monitor';
 import type { Server } from '@/types/server';
-import { joinLabels } from '@/utils/join-labels';
 
 import type { LocaleService } from './locale.service';
 
@@ -73,7 +73,7 @@ export function createNotificationService({
     const { t } = locale.getLocale();
     return planNotifications(monitor.pendingEvents, {
       serverId: server.id,
-      serverName: joinLabels(demoMode && t('common.demo.title'), server.name),
+      serverName: describeServer({ server, isDemo: demoMode }, t),
       monitor,
       resources: selectResources(state, server.id),
       preferences: state.preferences,

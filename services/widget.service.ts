@@ -19,7 +19,7 @@ export interface WidgetService extends SurfaceService {
 export function createWidgetService(dependencies: SurfaceDependencies): WidgetService {
   const { adapters, store, locale } = dependencies;
   const { widgets, keyValueStore } = adapters;
-  /** Also stored, so that a background launch spends no reload on the same content. */
+  /** Also stored, so that a background launch does not reload the same content. */
   let shownSnapshot: WidgetSnapshot | null = null;
 
   async function readStoredSnapshot(): Promise<WidgetSnapshot | null> {

@@ -1,7 +1,8 @@
 import type { ResourceReference } from './resource';
 
 /** The actions whose confirmation a link can open. No link performs an action. */
-export type LinkedAction = 'redeploy' | 'restart';
+export const LINKED_ACTIONS = ['redeploy', 'restart'] as const;
+export type LinkedAction = (typeof LINKED_ACTIONS)[number];
 
 /** The meaning of a `pierlight://` URL. */
 export type AppLink =

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { summarizeProblem } from '@/domain/text/detail-text';
+import { summarizeProblem } from '@/domain/text/problem-text';
 import { type HistoryView, useResourceRefresh } from '@/hooks/use-history';
 import { useServerStatus } from '@/hooks/use-servers';
 import type { Resource } from '@/types/resource';

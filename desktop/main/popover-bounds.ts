@@ -8,7 +8,7 @@ function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-/** Linux reports no bounds for a tray icon, so the pointer stands in for it there. */
+/** Linux reports no bounds for a tray icon, so the cursor position is used there. */
 export function getAnchorPoint({ x, y, width, height }: Rectangle, cursor: Point): Point {
   if (width === 0) return cursor;
   return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };

@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 import { countByUrgency } from '@/domain/resources/urgency';
 import { describeProblem } from '@/domain/text/problem-text';
 import { describeCounts, isStale } from '@/domain/text/server-summary';
@@ -7,6 +5,7 @@ import type { AppState } from '@/store/app-store';
 import { selectPollStatus, selectResources, selectServers } from '@/store/selectors';
 import type { Server } from '@/types/server';
 import { joinLabels } from '@/utils/join-labels';
+import type { TFunction } from 'i18next';
 
 import type { MenuBarIcon, MenuBarStatus } from '../ipc/types';
 
@@ -45,7 +44,7 @@ function summarizeServer(
   const resources = selectResources(state, id);
   const { deploying, failing } = countByUrgency(resources);
   const outdatedText = describeOutdatedData(state, id, t, nowMs);
-  // A failure stands until it is seen fixed. A deployment that is no longer watched may have ended.
+  // A failure is shown until a poll finds it fixed. A deployment in outdated data may have ended.
   if (outdatedText !== null) {
     const failingText = failing > 0 && t('status.count.failing', { count: failing });
     const icon = failing > 0 ? 'failing' : 'outdated';

@@ -15,7 +15,7 @@ export async function refreshAllServers({ store, polling }: Services): Promise<v
   await Promise.all(selectServers(store.getState()).map(({ id }) => polling.refreshServer(id)));
 }
 
-/** Runs outside React, so the icon stays truthful while the crash screen has stopped the polling. */
+/** Runs outside React, so the icon stays correct while the crash screen has stopped the polling. */
 export function watchMenuBar(services: Services, shell: ShellConnection): void {
   const { store, locale } = services;
   let sentStatus: MenuBarStatus | null = null;

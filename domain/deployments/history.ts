@@ -73,7 +73,7 @@ function isRollbackTarget(deployment: Deployment): deployment is RollbackTarget 
   );
 }
 
-/** One row for each commit. A build stands for its commit, since a restart can lack the message. */
+/** One row for each commit. A build represents its commit, since a restart can lack the message. */
 export function listRollbackTargets(
   ended: Deployment[],
   liveCommit: string | null,

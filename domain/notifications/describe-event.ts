@@ -7,7 +7,7 @@ import type { MonitorEvent } from '@/types/monitor-event';
 import type { Resource } from '@/types/resource';
 import { joinLabels } from '@/utils/join-labels';
 
-import { describeProblem } from '../text/problem-text';
+import { summarizeProblem } from '../text/problem-text';
 import { describePreview, getDistinctName } from '../text/resource-text';
 
 export interface EventContext {
@@ -60,10 +60,9 @@ function describeHostRecovery(host: string | null, context: EventContext): Notif
 
 function describeTokenRefusal({ serverName, monitor, t }: EventContext): NotificationText | null {
   if (monitor.tokenRefusal === null) return null;
-  const { title, message } = describeProblem({ kind: monitor.tokenRefusal }, t);
   return {
     title: t('notifications.tokenRefused', { server: serverName }),
-    body: `${title}. ${message}`,
+    body: summarizeProblem({ kind: monitor.tokenRefusal }, t),
   };
 }
 

@@ -26,6 +26,11 @@ export function countByUrgency(resources: Resource[]): UrgencyCounts {
   return counts;
 }
 
+/** In epoch milliseconds. 0 for a resource that was never deployed. */
+export function getLastDeployMs({ lastDeployAt }: Resource): number {
+  return lastDeployAt === null ? 0 : Date.parse(lastDeployAt);
+}
+
 /** Within a group: favourites, then the most recent deploy, then the name. */
 export function groupByUrgency(
   resources: Resource[],
@@ -37,7 +42,7 @@ export function groupByUrgency(
       isFavourite: favouriteKeys.has(
         getResourceKey({ serverId: resource.serverId, resourceUuid: resource.uuid }),
       ),
-      lastDeployMs: resource.lastDeployAt === null ? 0 : Date.parse(resource.lastDeployAt),
+      lastDeployMs: getLastDeployMs(resource),
       name: resource.name.toLowerCase(),
     }))
     .sort(

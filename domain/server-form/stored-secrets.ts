@@ -1,5 +1,6 @@
 import type { Credentials } from '@/types/server';
 
+import { listSecrets } from '../credentials';
 import { parseServerAddress } from './server-address';
 import type { ServerFormValues } from './server-form';
 
@@ -11,7 +12,7 @@ export function isStoredOrigin(address: string, stored: Credentials): boolean {
 }
 
 function clearStoredSecrets(fields: SecretFields, stored: Credentials): SecretFields {
-  const secrets = [stored.token, ...stored.extraHeaders.map(({ value }) => value)];
+  const secrets = listSecrets(stored);
   const clearSecret = (text: string): string =>
     secrets.some((secret) => text.includes(secret)) ? '' : text;
   return {

@@ -12,7 +12,7 @@ import { getDurationSeconds } from '../deployments/deployments';
 import { buildLink } from '../links';
 import {
   DEPLOYMENT_APPEARANCES,
-  describeOutcome,
+  describeDeploymentStatus,
   describeServer,
   getShortName,
   toDeviceTimeMs,
@@ -84,7 +84,10 @@ export function buildEndedActivity(
 ): LiveActivity {
   const { state, locale } = source;
   const { t } = locale;
-  const subtitle = joinLabels(describeOutcome(outcome.status, t), describeServer(state, t));
+  const subtitle = joinLabels(
+    describeDeploymentStatus(outcome.status, t),
+    describeServer(state, t),
+  );
   return buildActivity(source, outcome, {
     subtitle,
     unconfirmedSubtitle: subtitle,

@@ -31,7 +31,7 @@ export interface LiveActivityPlan {
   start: LiveActivity[];
   update: LiveActivity[];
   end: LiveActivity[];
-  /** The deployments whose activity goes without an outcome. */
+  /** The deployments whose activity is removed without an outcome. */
   removeUuids: string[];
   /** Limited to the running deployments, and not yet including `start`. */
   startedUuids: string[];

@@ -21,7 +21,10 @@ export const DEPLOYMENT_APPEARANCES: Record<Deployment['status'], StatusAppearan
 };
 
 /** Sample data says so wherever it appears. */
-export function describeServer({ server, isDemo }: ServerState, t: TFunction): string {
+export function describeServer(
+  { server, isDemo }: Pick<ServerState, 'server' | 'isDemo'>,
+  t: TFunction,
+): string {
   return joinLabels(isDemo && t('common.demo.title'), server.name);
 }
 
@@ -29,7 +32,7 @@ export function getShortName(resource: Resource, resources: Resource[]): string 
   return truncateText(getDistinctName(resource, resources), MAX_SURFACE_NAME_LENGTH);
 }
 
-export function describeOutcome(status: Deployment['status'], t: TFunction): string {
+export function describeDeploymentStatus(status: Deployment['status'], t: TFunction): string {
   const isActive = status === 'queued' || status === 'in_progress';
   return isActive ? t('status.phase.unknown') : t(`surfaces.outcome.${status}`);
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { VOICE_ACTION_MAX_AGE_MS } from '@/constants/surfaces';
-import type { AppLink } from '@/types/app-link';
+import { type AppLink, LINKED_ACTIONS } from '@/types/app-link';
 
 /** Written by `PendingAction.swift`. */
 const pendingActionSchema = z.object({
-  action: z.enum(['redeploy', 'restart']),
+  action: z.enum(LINKED_ACTIONS),
   serverId: z.string(),
   resourceUuid: z.string(),
   createdAtMs: z.number(),

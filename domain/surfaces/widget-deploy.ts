@@ -10,10 +10,11 @@ import { formatClockTime } from '@/utils/format-time';
 import { buildLink } from '../links';
 import {
   DEPLOYMENT_APPEARANCES,
-  describeOutcome,
+  describeDeploymentStatus,
   getShortName,
   toDeviceTimeMs,
 } from './surface-text';
+import { getLastDeployMs } from '../resources/urgency';
 import { describePhase } from '../text/resource-text';
 
 /** The conditions under which one entry of the snapshot is shown. */
@@ -25,15 +26,11 @@ export interface EntryContext {
 
 export const OUTDATED_APPEARANCE: StatusAppearance = { icon: 'outdated', tone: 'neutral' };
 
-function getDeployTimeMs({ lastDeployAt }: Resource): number {
-  return lastDeployAt === null ? 0 : Date.parse(lastDeployAt);
-}
-
 /** A deploy that is under way counts as more recent than any that has ended. */
 function findMostRecentlyDeployed(resources: Resource[]): Resource | undefined {
   const deploying = resources.filter(({ status }) => status === 'deploying');
   const candidates = deploying.length > 0 ? deploying : [...resources];
-  return candidates.sort((first, second) => getDeployTimeMs(second) - getDeployTimeMs(first))[0];
+  return candidates.sort((first, second) => getLastDeployMs(second) - getLastDeployMs(first))[0];
 }
 
 function describeActiveDeployment(
@@ -61,7 +58,7 @@ export function buildWidgetDeploy(state: ServerState, context: EntryContext): Wi
   const description = activeDeployment
     ? describeActiveDeployment(activeDeployment, isCurrent, locale.t)
     : {
-        status: describeOutcome(deployment.status, locale.t),
+        status: describeDeploymentStatus(deployment.status, locale.t),
         appearance: DEPLOYMENT_APPEARANCES[deployment.status],
       };
   return {

@@ -54,7 +54,7 @@ function createSource(
   if (state.problem) {
     return { state, fetchedAt, problemTitle: describeProblem(state.problem, locale.t).title };
   }
-  // The store forgets a problem at a relaunch. On the widget it stands until a poll succeeds.
+  // A problem is not stored across launches, but the widget keeps it until a poll succeeds.
   const isSamePoll = fetchedAt !== null && fetchedAt === shown?.fetchedAt;
   return { state, fetchedAt, problemTitle: isSamePoll ? shown.problemTitle : null };
 }

@@ -4,7 +4,7 @@ import type { ToastContent } from '@/hooks/use-toast';
 import type { Action, ActionOutcome, ActionResult, ActionType } from '@/types/action';
 import type { Resource } from '@/types/resource';
 
-import { summarizeProblem } from './detail-text';
+import { summarizeProblem } from './problem-text';
 import { shortenCommit } from '../deployments/deployments';
 
 /** Marks where the server's name goes, so that the name itself is never parsed. */

@@ -2,11 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { Deployment } from '@/types/deployment';
 import type { ContainerStatus, Environment } from '@/types/resource';
-import type { ServerProblem } from '@/types/server-error';
 import { formatDuration } from '@/utils/format-time';
 import { joinLabels } from '@/utils/join-labels';
 
-import { describeProblem } from './problem-text';
 import { describePreview } from './resource-text';
 import { type DeployTimes, getEndedDurationSeconds } from '../deployments/deploy-times';
 
@@ -48,12 +46,6 @@ export function describeContainer(
     t(`status.state.${containerState === 'exited' ? 'stopped' : containerState}`),
     hasHealth && t(`detail.health.${health}`),
   );
-}
-
-/** The cause and the next step, for a message whose title names what failed. */
-export function summarizeProblem(problem: ServerProblem, t: TFunction): string {
-  const { title, message } = describeProblem(problem, t);
-  return `${title}. ${message}`;
 }
 
 /** The chart's caption, and the summary that a screen reader speaks in place of its bars. */

@@ -17,6 +17,12 @@ export function describeProblem(problem: ServerProblem, t: TFunction): ProblemTe
   return { title, message: t(`problems.${kind}.message`, values) };
 }
 
+/** The cause and the next step, for a message whose title names what failed. */
+export function summarizeProblem(problem: ServerProblem, t: TFunction): string {
+  const { title, message } = describeProblem(problem, t);
+  return `${title}. ${message}`;
+}
+
 /** True when the remedy is in the server editor, and trying again would not help. */
 export function needsServerEdit({ kind }: ServerProblem): boolean {
   return [

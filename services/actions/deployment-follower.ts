@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/constants/time';
 import { isActiveDeployment } from '@/domain/deployments/deployments';
 import { isTracked, trackDeployment } from '@/domain/monitor/active-deployments';
 import { isUnreported } from '@/domain/monitor/apply-deployments';
-import { toServerProblem } from '@/domain/server-problems';
+import { ignoreServerError } from '@/domain/server-problems';
 import { updateMonitor } from '@/store/mutations';
 import { selectResource } from '@/store/selectors';
 import type { ActionOutcome } from '@/types/action';
@@ -51,8 +51,7 @@ export function createDeploymentFollower(
       const { client } = await connections.getConnection(reference.serverId);
       return (await client.getDeployment(deploymentUuid)).deployment.status;
     } catch (error) {
-      toServerProblem(error);
-      return null;
+      return ignoreServerError(error);
     }
   }
 

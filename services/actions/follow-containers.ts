@@ -8,7 +8,7 @@ import type { WaitResult, WaitUntil } from './resource-waiter';
 /** Coolify refreshes a stored status about every minute, and after three at the latest. */
 export const STATUS_TIMEOUT_MS = 3 * MINUTE_MS;
 /** A short restart can fall between two of those refreshes, and then never shows. */
-const RESTART_ONSET_TIMEOUT_MS = 20 * SECOND_MS;
+const RESTART_BEGIN_TIMEOUT_MS = 20 * SECOND_MS;
 
 interface FollowOptions {
   reference: ResourceReference;
@@ -41,11 +41,11 @@ export async function followContainers(options: FollowOptions): Promise<ActionOu
     return toOutcome(await waitUntil(reference, isStopConfirmed, STATUS_TIMEOUT_MS), actionType);
   }
 
-  const onsetResult = await (actionType === 'start'
+  const beginResult = await (actionType === 'start'
     ? waitUntil(reference, (resource) => !isStopped(resource), STATUS_TIMEOUT_MS)
-    : waitUntil(reference, (resource) => !isRunning(resource), RESTART_ONSET_TIMEOUT_MS));
-  if (onsetResult !== 'met') {
-    return actionType === 'start' ? toOutcome(onsetResult, actionType) : null;
+    : waitUntil(reference, (resource) => !isRunning(resource), RESTART_BEGIN_TIMEOUT_MS));
+  if (beginResult !== 'met') {
+    return actionType === 'start' ? toOutcome(beginResult, actionType) : null;
   }
 
   onStatusChange();

@@ -2,7 +2,7 @@ import pLimit, { type Limit } from 'p-limit';
 
 import { RESERVED_REQUEST_COUNT } from '@/constants/polling';
 import { SECOND_MS } from '@/constants/time';
-import { toServerProblem } from '@/domain/server-problems';
+import { ignoreServerError } from '@/domain/server-problems';
 import type { AppStore } from '@/store/app-store';
 import { selectResource, selectServer } from '@/store/selectors';
 import type { Monitor } from '@/types/monitor';
@@ -53,11 +53,11 @@ export function createResourceWaiter({
     if (remainingCount >= MIN_REMAINING_REQUEST_COUNT) await polling.refreshResource(reference);
   }
 
-  // The waiters of a server take turns, so the request rate does not grow with their number.
+  // The refreshes of a server share one queue, so the request rate does not grow with their number.
   async function waitForRefresh(reference: ResourceReference): Promise<void> {
     const enqueue = queuesByServerId.get(reference.serverId) ?? pLimit(1);
     queuesByServerId.set(reference.serverId, enqueue);
-    await enqueue(refreshAfterInterval, reference).catch(toServerProblem);
+    await enqueue(refreshAfterInterval, reference).catch(ignoreServerError);
   }
 
   return async (reference, isMet, timeoutMs) => {

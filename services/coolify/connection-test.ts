@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { hasErrorKind } from '@/domain/server-problems';
 import type { Fetch } from '@/types/adapters/network';
 import type { Credentials } from '@/types/server';
 import type { ConnectionReport, MissingCapability } from '@/types/server-client';
-import { ServerError } from '@/types/server-error';
 
 import { createHttpClient, type HttpClient } from './http-client';
 import { parseRows } from './parse-body';
@@ -21,9 +21,8 @@ async function isActionAllowed(http: HttpClient, path: string[]): Promise<boolea
     await http.requestText({ method: 'POST', path });
     return true;
   } catch (error) {
-    const kind = error instanceof ServerError ? error.kind : null;
-    if (kind === 'rejected' || kind === 'notFound') return true;
-    if (kind === 'missingAbility' || kind === 'forbidden') return false;
+    if (hasErrorKind(error, 'rejected', 'notFound')) return true;
+    if (hasErrorKind(error, 'missingAbility', 'forbidden')) return false;
     throw error;
   }
 }

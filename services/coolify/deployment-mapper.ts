@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
+import { isActiveDeployment } from '@/domain/deployments/deployments';
 import type { Deployment } from '@/types/deployment';
 import type { DeploymentWithLog, HistoryPage } from '@/types/server-client';
 
@@ -72,7 +73,7 @@ function getTrigger(row: DeploymentRow): Deployment['trigger'] {
 }
 
 function getFinishedAt(row: DeploymentRow): string | null {
-  if (row.status === 'queued' || row.status === 'in_progress') return null;
+  if (isActiveDeployment(row)) return null;
   const finishedAt = row.finished_at ?? row.updated_at ?? row.created_at;
   return finishedAt < row.created_at ? row.created_at : finishedAt;
 }

@@ -1,6 +1,7 @@
 import axios, { type AxiosInstance } from 'axios';
 
 import { MAX_SUMMARY_LENGTH } from '@/constants/limits';
+import { listSecrets } from '@/domain/credentials';
 import { createRedactor } from '@/domain/redaction';
 import type { Fetch } from '@/types/adapters/network';
 import type { Credentials } from '@/types/server';
@@ -59,8 +60,8 @@ function createAxios(fetch: Fetch, { origin, token, extraHeaders }: Credentials)
   return instance;
 }
 
-function createSummarizer({ token, extraHeaders }: Credentials): Summarize {
-  const redact = createRedactor([token, ...extraHeaders.map(({ value }) => value)]);
+function createSummarizer(credentials: Credentials): Summarize {
+  const redact = createRedactor(listSecrets(credentials));
   return (text) => {
     const [firstLine = ''] = text.trim().split(/[\r\n]/, 1);
     return truncateText(redact(firstLine).trim(), MAX_SUMMARY_LENGTH);

@@ -1,3 +1,4 @@
+import { hasErrorKind } from '@/domain/server-problems';
 import { ServerError, type ServerErrorKind } from '@/types/server-error';
 
 import type { HttpClient } from './http-client';
@@ -13,7 +14,7 @@ async function requestVersionText(http: HttpClient): Promise<string> {
   try {
     return await http.requestText({ method: 'GET', path: ['version'] });
   } catch (error) {
-    const isForeign = error instanceof ServerError && FOREIGN_ERROR_KINDS.includes(error.kind);
+    const isForeign = hasErrorKind(error, ...FOREIGN_ERROR_KINDS);
     throw isForeign ? new ServerError({ kind: 'notCoolify' }) : error;
   }
 }

@@ -12,7 +12,7 @@ import type { SimulatedDeployment, SimulatedResource, Simulation } from './simul
 const PUSH_INTERVAL_MS = 8 * MINUTE_MS;
 const MAX_STORED_DEPLOYMENTS = 40;
 
-/** The failing apps get no push, so they stay broken until the visitor fixes them. */
+/** The failing apps get no push, so they stay broken until the user fixes them. */
 const PUSHED_APP_NAMES = ['docs', 'storefront', 'admin'];
 
 interface DemoServer {
@@ -44,7 +44,7 @@ export function createDemoServer(serverId: string): DemoServer {
     droppedCounts.set(app, (droppedCounts.get(app) ?? 0) + dropped.length);
   }
 
-  // An overdue push starts now, so a visitor who returns sees it running and gets no backlog.
+  // An overdue push starts now, so a user who returns sees it running and gets no backlog.
   function getSimulation(): Simulation {
     const nowMs = Date.now();
     if (isProduction && nowMs - lastPushAtMs >= PUSH_INTERVAL_MS) {

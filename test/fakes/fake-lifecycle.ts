@@ -20,7 +20,7 @@ export function createFakeLifecycle() {
       events.emit('foreground', value);
     },
     reconnect: () => events.emit('reconnect'),
-    /** A process that has ended hears nothing more. */
+    /** Simulates the end of the process, whose listeners get no further event. */
     removeAllListeners: () => events.removeAllListeners(),
   };
 }
