@@ -20,6 +20,8 @@ const LIGHT_COLORS = {
   warningFill: '#D97706',
   /** Chart bars, switch tracks and sheet handles. */
   neutralFill: '#C7C5D9',
+  /** A toast, which must stand out from the cards behind it also where no shadow shows. */
+  raisedCard: '#FFFFFF',
   searchMatch: '#FEF0B8',
   backdrop: 'rgba(15, 18, 38, 0.6)',
   shadow: 'rgba(30, 27, 75, 0.22)',
@@ -57,6 +59,7 @@ const DARK_COLORS: ThemeColors = {
   warningSurface: '#3A2E1A',
   warningFill: '#FCD34D',
   neutralFill: '#494D7A',
+  raisedCard: '#2C2F55',
   searchMatch: '#54461F',
   backdrop: 'rgba(3, 4, 12, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.6)',
@@ -81,11 +84,10 @@ export const FONTS = {
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
   extrabold: 'Inter-ExtraBold',
+  /** The files have no ligatures, since no React Native style turns them off. */
   mono: 'JetBrainsMono-Regular',
   monoSemibold: 'JetBrainsMono-SemiBold',
 } as const;
-
-const NO_LIGATURES: TextStyle = { fontVariant: ['no-contextual', 'no-common-ligatures'] };
 
 export const TYPOGRAPHY = {
   hero: { fontFamily: FONTS.extrabold, fontSize: 34, lineHeight: 40, letterSpacing: -1 },
@@ -96,6 +98,8 @@ export const TYPOGRAPHY = {
   rowTitle: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 21, letterSpacing: -0.2 },
   rowLabel: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 21, letterSpacing: -0.2 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
+  /** No line height, which misplaces the text of an input on iOS. */
+  input: { fontFamily: FONTS.regular, fontSize: 16 },
   bodyStrong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 21 },
   secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
@@ -109,8 +113,8 @@ export const TYPOGRAPHY = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
-  code: { fontFamily: FONTS.mono, fontSize: 12, lineHeight: 18, ...NO_LIGATURES },
-  timer: { fontFamily: FONTS.monoSemibold, fontSize: 15, lineHeight: 21, ...NO_LIGATURES },
+  code: { fontFamily: FONTS.mono, fontSize: 12, lineHeight: 18 },
+  timer: { fontFamily: FONTS.monoSemibold, fontSize: 15, lineHeight: 21 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
@@ -149,15 +153,3 @@ export const SIZES = {
 export const MAX_FONT_SCALE = 2;
 export const DISABLED_OPACITY = 0.45;
 export const SPRING = { damping: 22, stiffness: 340, mass: 0.7 } as const;
-
-/** No line height, which misplaces the text of an input on iOS. The field's border shows focus. */
-export const TEXT_INPUT_STYLE: TextStyle = {
-  flex: 1,
-  minWidth: 0,
-  alignSelf: 'stretch',
-  padding: 0,
-  fontFamily: FONTS.regular,
-  fontSize: 16,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-};

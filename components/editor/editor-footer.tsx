@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
 import { screenStyles } from '@/components/ui/screen';
-import { SIZES, SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { SPACING } from '@/constants/theme';
 
 type EditorFooterProps = {
   isTesting: boolean;
@@ -18,9 +17,8 @@ type EditorFooterProps = {
 export function EditorFooter(props: EditorFooterProps): ReactElement {
   const { isTesting, isSaving, onTest, onSave } = props;
   const { t } = useTranslation();
-  const borderColor = useColors().border;
   return (
-    <SafeAreaView edges={['bottom']} style={[styles.footer, { borderColor }]}>
+    <BottomBar background="background">
       <View style={[screenStyles.column, styles.buttons]}>
         <Button
           variant="secondary"
@@ -36,13 +34,12 @@ export function EditorFooter(props: EditorFooterProps): ReactElement {
           style={styles.save}
         />
       </View>
-    </SafeAreaView>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { borderTopWidth: SIZES.border },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.xs },
   test: { flexGrow: 1 },
   save: { flexGrow: 4 },
 });

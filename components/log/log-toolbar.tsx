@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/ui/banner';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { screenStyles } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { SIZES, SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { SPACING } from '@/constants/theme';
 import type { LogSharing } from '@/hooks/use-log-sharing';
 import type { LogState } from '@/services/log/log-state';
 
@@ -17,7 +16,6 @@ import { MatchNavigator } from './match-navigator';
 type LogToolbarProps = {
   state: LogState;
   sharing: LogSharing;
-  isKeyboardVisible: boolean;
   onChangeQuery: (query: string) => void;
   onMoveToMatch: (offset: 1 | -1) => void;
 };
@@ -28,22 +26,18 @@ const MIN_SINGLE_ROW_WIDTH = 375;
 export function LogToolbar({
   state,
   sharing,
-  isKeyboardVisible,
   onChangeQuery,
   onMoveToMatch,
 }: LogToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { card, border } = useColors();
-  const { bottom } = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
-  const paddingBottom = isKeyboardVisible ? SPACING.sm : Math.max(bottom, SPACING.md);
   const navigator = state.query !== '' && <MatchNavigator state={state} onMove={onMoveToMatch} />;
   const isCopying = sharing.pendingAction === 'copy';
   const isExporting = sharing.pendingAction === 'export';
 
   return (
-    <View style={[styles.toolbar, { backgroundColor: card, borderColor: border, paddingBottom }]}>
+    <BottomBar background="card">
       {sharing.isClipboardRefused && (
         <View style={[screenStyles.column, styles.row, styles.refusal]}>
           <View style={styles.banner}>
@@ -91,12 +85,11 @@ export function LogToolbar({
           />
         </View>
       </View>
-    </View>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingTop: SPACING.sm, borderTopWidth: SIZES.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.md },
   refusal: { alignItems: 'flex-start', paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   banner: { flex: 1 },

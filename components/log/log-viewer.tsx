@@ -86,7 +86,6 @@ export function LogViewer({ server, resource, deploymentUuid }: LogViewerProps):
           <LogToolbar
             state={state}
             sharing={sharing}
-            isKeyboardVisible={isKeyboardVisible}
             onChangeQuery={session.search}
             onMoveToMatch={moveToMatch}
           />

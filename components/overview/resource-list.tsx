@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { screenStyles } from '@/components/ui/screen';
@@ -66,6 +66,7 @@ export function ResourceList(props: ResourceListProps): ReactElement {
       // A new incident or deploy at the top must push the list down, not appear out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={header}
       ListEmptyComponent={<View style={screenStyles.column}>{emptyState}</View>}
       ListFooterComponent={footer}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -8,6 +9,7 @@ import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { RADII, SIZES, SPACING, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import type { ToastKind } from '@/hooks/use-toast';
 
 type ToastCardProps = Pick<ToastConfigParams<unknown>, 'text1' | 'text2' | 'hide' | 'isVisible'> & {
@@ -22,6 +24,7 @@ const APPEARANCES: Record<ToastKind, { name: IconName; tone: Tone }> = {
 
 /** Above the tab bar and the log's toolbar, and clear of the Back button. */
 const BOTTOM_BAR_CLEARANCE = 76;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastCard({ kind, text1, text2, hide, isVisible }: ToastCardProps): ReactElement | null {
   const colors = useColors();
@@ -34,7 +37,7 @@ function ToastCard({ kind, text1, text2, hide, isVisible }: ToastCardProps): Rea
       onPress={() => hide()}
       style={[
         styles.toast,
-        { backgroundColor: colors.card, borderColor: colors.border },
+        { backgroundColor: colors.raisedCard, borderColor: colors.neutralFill },
         { boxShadow: `0 8px 28px ${colors.shadow}` },
       ]}
     >
@@ -58,9 +61,18 @@ const TOAST_CONFIG: Record<ToastKind, ToastConfig[string]> = {
 };
 
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isMotionReduced = useReducedMotion();
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_BAR_CLEARANCE} />
+    <Toast
+      config={TOAST_CONFIG}
+      // At the bottom it would be behind Android's keyboard, and cover the field above iOS's.
+      position={isKeyboardVisible ? 'top' : 'bottom'}
+      topOffset={top + SPACING.sm}
+      bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
   );
 }
 

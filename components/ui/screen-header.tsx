@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -26,10 +27,16 @@ type ScreenHeaderProps = {
   actions?: ReactNode;
 };
 
+/** A phone in landscape is lower, and its keyboard leaves room for only a field and a toolbar. */
+const MIN_HEIGHT_WITH_KEYBOARD = 500;
+
 /** The header of a pushed screen, with its Back button. */
-export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible && height < MIN_HEIGHT_WITH_KEYBOARD) return null;
   return (
     <HeaderBar>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />

@@ -1,15 +1,15 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_SEARCH_LENGTH } from '@/constants/limits';
-import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_INPUT_STYLE } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
+import { AppTextInput, type AppTextInputProps } from './app-text-input';
 import { Icon } from './icon';
 
-type SearchFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+type SearchFieldProps = Omit<AppTextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   'aria-label': string;
-  ref?: Ref<TextInput>;
   /** Controls inside the field, after the text. */
   children?: ReactNode;
 };
@@ -21,18 +21,13 @@ export function SearchField({ children, ...inputProps }: SearchFieldProps): Reac
   return (
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
       <Icon name="search" size={17} color="textSecondary" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[TEXT_INPUT_STYLE, { color: colors.text }]}
         {...inputProps}
       />
       {children}

@@ -1,16 +1,16 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_INPUT_STYLE } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
+import { AppTextInput, type AppTextInputProps } from './app-text-input';
 import { ScrollTarget } from './form-scroll-view';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 
-export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
-  ref?: Ref<TextInput>;
+export type TextFieldProps = Omit<AppTextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
   /** True where a heading already names the field. Screen readers still get `label`. */
   isLabelHidden?: boolean;
@@ -22,10 +22,8 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
 };
 
 /** Addresses, tokens and headers are literal text that the system must not correct or fill in. */
-const LITERAL_INPUT_PROPS: TextInputProps = {
-  autoCapitalize: 'none',
+const LITERAL_INPUT_PROPS: AppTextInputProps = {
   autoComplete: 'off',
-  autoCorrect: false,
   importantForAutofill: 'no',
   smartInsertDelete: false,
   spellCheck: false,
@@ -55,19 +53,17 @@ export function TextField({
       )}
       <View style={[styles.box, { backgroundColor: colors.card, borderColor }]}>
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
-        <TextInput
+        <AppTextInput
           {...LITERAL_INPUT_PROPS}
           aria-label={label}
           accessibilityHint={error ?? hint}
           secureTextEntry={maskLabels !== undefined && !isRevealed}
           // iOS takes any other masked field for a password, and offers to save or generate one.
           textContentType={maskLabels ? 'oneTimeCode' : 'none'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[TEXT_INPUT_STYLE, styles.input, { color: colors.text }]}
+          style={styles.input}
           {...inputProps}
         />
         {maskLabels && (
