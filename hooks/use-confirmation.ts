@@ -1,5 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { createAction, isActionAvailable } from '@/domain/resources/available-actions';
 import type { Action } from '@/types/action';
@@ -15,25 +15,27 @@ interface Confirmation {
   close(): void;
 }
 
+/** Outlasts a screen's push and a modal's dismissal, during which iOS can refuse to present. */
+const LINKED_DIALOG_DELAY_MS = 500;
+
 /** The detail screen's dialog, which its buttons open and so does its `confirm` parameter. */
 export function useConfirmation(resource: Resource): Confirmation {
   const navigation = useNavigation<DetailProps['navigation']>();
   const { confirm } = useRoute<DetailProps['route']>().params;
   const [action, setAction] = useState<Action | null>(null);
-  const [handledConfirm, setHandledConfirm] = useState<typeof confirm>();
+  const isAvailable = confirm !== undefined && isActionAvailable(resource, confirm);
 
-  if (confirm !== handledConfirm) {
-    setHandledConfirm(confirm);
-    if (confirm && isActionAvailable(resource, confirm)) setAction(createAction(confirm));
-  }
-
-  // The parameter is removed, so that the same link can open the dialog again.
-  useEffect(() => {
-    if (confirm) navigation.setParams({ confirm: undefined });
-  }, [confirm, navigation]);
-
-  // A modal would stay above a screen that a notification opens.
-  useEffect(() => navigation.addListener('blur', () => setAction(null)), [navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!confirm) return undefined;
+      const timer = setTimeout(() => {
+        // The parameter is removed, so that returning to the screen does not open the dialog again.
+        navigation.setParams({ confirm: undefined });
+        if (isAvailable) setAction(createAction(confirm));
+      }, LINKED_DIALOG_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [confirm, isAvailable, navigation]),
+  );
 
   return { action, open: setAction, close: () => setAction(null) };
 }

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   sheet: {
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
-    maxHeight: '88%',
+    maxHeight: '92%',
     borderTopLeftRadius: RADII.dialog,
     borderTopRightRadius: RADII.dialog,
   },

@@ -16,6 +16,7 @@ it('acceptance check 6: a successful redeploy resolves the incident and removes 
   expect(screen.getByText('api failed to deploy')).toBeOnTheScreen();
 
   await pressButton('Redeploy');
+  await screen.findByText('Redeploy api?');
   await pressButton('Redeploy', getDialog());
   await advanceTime(65_000);
   await pressButton('Back');

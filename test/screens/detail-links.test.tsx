@@ -10,6 +10,8 @@ import { createActionFake, getPostRequests } from '../support/run-action';
 
 installFakeClock();
 
+const SCREEN_TRANSITION_MS = 500;
+
 /** Polling is off, so only the screens can notice a change on the server. */
 async function renderWithoutPolling() {
   const rendered = await renderAppWithServer(createActionFake());
@@ -20,22 +22,35 @@ async function renderWithoutPolling() {
     act(() => device.openLink(buildLink({ screen: 'resource', serverId, resourceUuid, confirm })));
     await advanceTime();
   }
-  return { ...rendered, openResourceLink };
+
+  async function openActionLink(resourceUuid: string, confirm: LinkedAction) {
+    await openResourceLink(resourceUuid, confirm);
+    await advanceTime(SCREEN_TRANSITION_MS);
+  }
+  return { ...rendered, openResourceLink, openActionLink };
 }
 
 describe('the confirm parameter', () => {
   it('opens the confirmation and sends nothing', async () => {
-    const { fake, openResourceLink } = await renderWithoutPolling();
+    const { fake, openActionLink } = await renderWithoutPolling();
 
-    await openResourceLink('api', 'restart');
+    await openActionLink('api', 'restart');
 
     expect(getDialog().getByText('Restart api?')).toBeOnTheScreen();
     expect(getPostRequests(fake)).toEqual([]);
   });
 
-  it('does not open it again after Cancel and a visit to another screen', async () => {
+  it('does not open it while the screen slides in', async () => {
     const { openResourceLink } = await renderWithoutPolling();
-    await openResourceLink('api', 'redeploy');
+
+    await openResourceLink('api', 'restart');
+
+    expect(screen.queryByTestId('confirmation-dialog')).not.toBeOnTheScreen();
+  });
+
+  it('does not open it again after Cancel and a visit to another screen', async () => {
+    const { openActionLink } = await renderWithoutPolling();
+    await openActionLink('api', 'redeploy');
 
     await pressButton('Cancel', getDialog());
     await pressButton('Roll back');
@@ -45,30 +60,30 @@ describe('the confirm parameter', () => {
   });
 
   it('opens it for a screen that is already open', async () => {
-    const { openResourceLink } = await renderWithoutPolling();
-    await openResourceLink('api', 'redeploy');
+    const { openActionLink } = await renderWithoutPolling();
+    await openActionLink('api', 'redeploy');
     await pressButton('Cancel', getDialog());
 
-    await openResourceLink('api', 'redeploy');
+    await openActionLink('api', 'redeploy');
 
     expect(getDialog().getByText('Redeploy api?')).toBeOnTheScreen();
   });
 
   it('waits for a resource that the snapshot lacks', async () => {
-    const { fake, openResourceLink } = await renderWithoutPolling();
+    const { fake, openActionLink } = await renderWithoutPolling();
     fake.addApp({ name: 'blog', uuid: 'blog' });
     fake.configure({ latencyMs: 100 });
 
-    await openResourceLink('blog', 'redeploy');
+    await openActionLink('blog', 'redeploy');
     await advanceTime(3000);
 
     expect(getDialog().getByText('Redeploy blog?')).toBeOnTheScreen();
   });
 
   it('is ignored where the action does not apply', async () => {
-    const { openResourceLink } = await renderWithoutPolling();
+    const { openActionLink } = await renderWithoutPolling();
 
-    await openResourceLink('postgres', 'redeploy');
+    await openActionLink('postgres', 'redeploy');
 
     expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
     expect(screen.queryByTestId('confirmation-dialog')).not.toBeOnTheScreen();
