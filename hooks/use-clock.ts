@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { SECOND_MS } from '@/constants/time';
@@ -9,17 +10,21 @@ const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
 
 type Primitive = string | number | boolean | null;
 
-/** Derives a value from the device's time, and renders again only when that value changes. */
+/**
+ * Derives a value from the device's time, and renders again only when that value changes.
+ * It pauses while another screen or tab has the focus.
+ */
 export function useClock<Value extends Primitive>(
   compute: (nowMs: number) => Value,
   intervalMs = DEFAULT_INTERVAL_MS,
 ): Value {
+  const isFocused = useIsFocused();
   const subscribe = useCallback(
     (onTick: () => void) => {
-      const timer = setInterval(onTick, intervalMs);
+      const timer = isFocused ? setInterval(onTick, intervalMs) : undefined;
       return () => clearInterval(timer);
     },
-    [intervalMs],
+    [intervalMs, isFocused],
   );
   return useSyncExternalStore(subscribe, () => compute(Date.now()));
 }
