@@ -18,6 +18,7 @@ const VARIANTS = {
   dark: { shots: SHOTS, viewport: PHONE, colorScheme: 'dark' },
   german: { shots: SHOTS, viewport: PHONE, language: 'de' },
   narrow: { shots: MAIN_SHOTS, viewport: { width: 320, height: 640 }, language: 'de' },
+  landscape: { shots: MAIN_SHOTS, viewport: { width: PHONE.height, height: PHONE.width } },
   tablet: { shots: MAIN_SHOTS, viewport: { width: 820, height: 1180 } },
 };
 

@@ -1,9 +1,16 @@
-import type { TFunction } from 'i18next';
-import type { Page } from 'playwright-core';
-
 import { TEST_LOGIN } from '@/dev/test-login';
 
-type Step = (page: Page, t: TFunction) => Promise<unknown>;
+import {
+  changeServer,
+  confirmAction,
+  dragIncidentCard,
+  fillField,
+  openTab,
+  pressButton,
+  pressText,
+  scrollBy,
+  type Step,
+} from './steps';
 
 export interface Shot {
   name: string;
@@ -11,44 +18,8 @@ export interface Shot {
   steps: Step[];
 }
 
-/** `key` is a translation key, so one list of shots serves both languages. */
-function pressButton(key, values = {}): Step {
-  return (page, t) => {
-    const name = t(key, values);
-    return page.getByRole('button', { name, disabled: false }).first().click();
-  };
-}
-
-function pressText(text: string): Step {
-  return (page) => page.getByText(text).last().click();
-}
-
-function fillField(key, text: string): Step {
-  return async (page, t) => {
-    const field = page.getByLabel(t(key), { exact: true }).and(page.locator('input'));
-    await field.fill(text);
-    await field.blur();
-  };
-}
-
-function scrollBy(distance: number): Step {
-  return async (page) => {
-    await page.waitForTimeout(600);
-    await page.mouse.move(160, 420);
-    await page.mouse.wheel(0, distance);
-  };
-}
-
-/** Changes the fake server once the screen has loaded, and waits for the screen to notice. */
-function changeServer(change: () => void, expectedKey): Step {
-  return async (page, t) => {
-    await page.waitForTimeout(1000);
-    await page.evaluate(change);
-    await page.getByText(t(expectedKey)).waitFor();
-  };
-}
-
-const openIncidents: Step = (page, t) => page.getByLabel(t('incidents.title')).first().click();
+const openIncidents = openTab('incidents.title');
+const openSettings = openTab('settings.title');
 const openSwitcher = pressButton('servers.switchLabel', { name: 'Production' });
 const openEditor = [pressButton('servers.add'), pressButton('notifications.prompt.skip')];
 const openSavedEditor = [openSwitcher, pressButton('servers.editLabel', { name: 'Production' })];
@@ -59,8 +30,6 @@ const testLogin = [
   fillField('editor.token', TEST_LOGIN.token),
   pressButton('editor.test'),
 ];
-const confirmAction: Step = (page) =>
-  page.getByRole('alertdialog').getByRole('button').last().click();
 
 const CONNECTION_RESULTS = [
   'read-only',
@@ -155,6 +124,7 @@ export const SHOTS = [
     openIncidents,
     scrollBy(2000),
   ),
+  createShot('incidents-swipe', 'busy', openIncidents, dragIncidentCard),
   createShot('incidents-offline', 'offline', openIncidents),
   createShot('incidents-several-servers', 'several-servers', openIncidents),
 
@@ -203,7 +173,8 @@ export const SHOTS = [
     ),
   ),
 
-  createShot('settings-end', 'settings-synced', scrollBy(2000)),
+  createShot('settings-sync-unavailable', 'settings-permission-denied', scrollBy(2000)),
+  createShot('server-list', 'several-servers', openSettings, pressButton('servers.title')),
   createShot('settings-sync-paused', 'settings-sync-paused', scrollBy(2000)),
   createShot('settings-language', 'settings-synced', pressButton('settings.language')),
   createShot('about', 'settings-synced', pressButton('about.title')),
@@ -218,11 +189,12 @@ export const SHOTS = [
   ),
 ];
 
-/** These are also captured at 320 points and at tablet width. */
+/** These are also captured at 320 points, in landscape and at tablet width. */
 export const MAIN_SHOT_NAMES = [
   'onboarding',
   'editor-read-only',
   'busy',
+  'switcher',
   'incidents-open',
   'app-failed',
   'confirm-redeploy',
