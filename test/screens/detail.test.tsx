@@ -69,16 +69,15 @@ describe('an app', () => {
     expect(screen.getByText('No deployments')).toBeOnTheScreen();
   });
 
-  it('opens its site and its Coolify page', async () => {
+  it.each([
+    ['Open site', 'https://api.example.com'],
+    ['Open in Coolify', expect.stringMatching(/\/application\/api$/)],
+  ])('opens the browser on "%s"', async (label, expectedUrl) => {
     const { device } = await renderDetail();
 
-    await pressText('Open site');
-    await pressText('Open in Coolify');
+    await pressText(label);
 
-    expect(device.openedUrls).toEqual([
-      'https://api.example.com',
-      expect.stringMatching(/\/application\/api$/),
-    ]);
+    expect(device.openedUrls).toEqual([expectedUrl]);
   });
 
   it('can be muted', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeCoolify } from '@/dev/fake-coolify/fake-coolify';
+import { TEST_LOGIN } from '@/dev/test-login';
 
 import { createFakeCloud } from '../fakes/fake-cloud';
 import { installFakeClock } from '../support/fake-clock';
@@ -73,12 +74,14 @@ describe('fields', () => {
 });
 
 describe('Save', () => {
-  it('accepts a pasted dashboard page and a pasted Authorization value', async () => {
+  it.each([
+    ['a dashboard page', 'Address', ' HTTPS://Coolify.Pierlight.test/project/k8w4?tab=logs\n'],
+    ['an Authorization value', 'API token', `Bearer ${TEST_LOGIN.token}\u200B\n`],
+  ])('accepts %s pasted as the %s', async (_description, label, pastedText) => {
     const fake = createFakeCoolify();
     fake.addApp({ name: 'storefront' });
     await renderFilledEditor(fake);
-    await enterText('Address', ' HTTPS://Coolify.Pierlight.test/project/k8w4?tab=logs\n');
-    await enterText('API token', `Bearer ${fake.token}\u200B\n`);
+    await enterText(label, pastedText);
 
     await pressButton('Save');
 

@@ -57,10 +57,15 @@ describe('the card', () => {
     expect(screen.getByText('2 failures')).toBeOnTheScreen();
   });
 
-  it('labels a preview and offers no redeploy for it', async () => {
+  it('labels a preview', async () => {
     await renderWithFailures({ pullRequestId: 42 });
 
     expect(screen.getByText('Preview #42')).toBeOnTheScreen();
+  });
+
+  it('offers no redeploy for a preview', async () => {
+    await renderWithFailures({ pullRequestId: 42 });
+
     expect(screen.queryByRole('button', { name: 'Redeploy' })).toBeNull();
   });
 

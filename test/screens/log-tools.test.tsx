@@ -32,12 +32,18 @@ function scrollTo(offset: number) {
   });
 }
 
-it('shows hidden build output, and its command on request', async () => {
+it('shows hidden build output without its command', async () => {
   await renderEntries();
+
   expect(screen.getByText('added 12 packages')).toBeOnTheScreen();
   expect(screen.queryByText('npm ci')).toBeNull();
+});
+
+it('shows commands on request', async () => {
+  await renderEntries();
 
   await turnOnOption('Commands');
+
   expect(screen.getByText('npm ci')).toBeOnTheScreen();
 });
 
