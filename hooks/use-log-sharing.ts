@@ -49,7 +49,7 @@ export function useLogSharing(session: LogSession, fileName: string): LogSharing
     }
   }
 
-  function share(action: 'copy' | 'export', send: (text: string) => Promise<void>): void {
+  function shareLog(action: 'copy' | 'export', send: (text: string) => Promise<void>): void {
     if (pendingAction !== null) return;
     setPendingAction(action);
     setIsClipboardRefused(false);
@@ -62,8 +62,8 @@ export function useLogSharing(session: LogSession, fileName: string): LogSharing
   return {
     pendingAction,
     isClipboardRefused,
-    copyLog: () => share('copy', copyFullText),
-    exportLog: () => share('export', exportFullText),
+    copyLog: () => shareLog('copy', copyFullText),
+    exportLog: () => shareLog('export', exportFullText),
     copyLine: useCallback((text) => void copyText(text, t('log.copy.lineDone')), [copyText, t]),
     dismissRefusal: () => setIsClipboardRefused(false),
   };

@@ -6,7 +6,7 @@ import { useServices } from './use-services';
 
 type OnboardingChoice = RootStackParamList['NotificationPermission']['next'];
 
-/** Returns a function that follows a choice, through the permission step if that is still open. */
+/** Returns a function that starts the chosen set-up, after the permission step if it is unanswered. */
 export function useOnboarding(): (choice: OnboardingChoice) => Promise<void> {
   const navigation = useNavigation();
   const { adapters, preferences } = useServices();

@@ -7,7 +7,10 @@ export interface Refresh {
   refresh(): void;
 }
 
-/** A refresh that the user asked for. Automatic polls show no spinner. */
+/**
+ * A refresh that the user asked for. Automatic polls show no spinner. Each control has its own,
+ * because iOS pushes a list down whenever its pull-to-refresh spinner shows.
+ */
 export function useRefresh(serverIds: string[]): Refresh {
   const { polling } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IncidentList } from '@/components/incidents/incident-list';
 import { ServerHeader } from '@/components/servers/server-header';
-import { ServerProblemBanner } from '@/components/status/server-problem';
+import { ServerProblemBanner } from '@/components/status/server-problem-banner';
 import { Screen, screenStyles } from '@/components/ui/screen';
 import { LargeTitle } from '@/components/ui/screen-header';
 import { SPACING } from '@/constants/theme';
@@ -18,7 +18,8 @@ export function IncidentsScreen(): ReactElement {
   const servers = useServers();
   const activeServer = useActiveServer();
   const { cards, openCount, earlier } = useIncidents();
-  const refresh = useRefresh(servers.map(({ id }) => id));
+  const serverIds = servers.map(({ id }) => id);
+  const refresh = useRefresh(serverIds);
   const hasSeveralServers = servers.length > 1;
   const subtitle = joinLabels(
     openCount > 0 ? t('incidents.openCount', { count: openCount }) : t('incidents.noneOpen'),
@@ -36,7 +37,7 @@ export function IncidentsScreen(): ReactElement {
 
   return (
     <Screen>
-      {activeServer && <ServerHeader server={activeServer} {...refresh} />}
+      {activeServer && <ServerHeader server={activeServer} shownServerIds={serverIds} />}
       <IncidentList cards={cards} earlier={earlier} header={header} {...refresh} />
     </Screen>
   );

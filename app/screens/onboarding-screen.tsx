@@ -9,16 +9,16 @@ import { useOnboarding } from '@/hooks/use-onboarding';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
-  const followChoice = useOnboarding();
+  const startSetup = useOnboarding();
   return (
     <HeroFrame
       buttons={
         <>
-          <Button label={t('servers.add')} onPress={() => followChoice('editor')} />
+          <Button label={t('servers.add')} onPress={() => startSetup('editor')} />
           <Button
             variant="secondary"
             label={t('onboarding.tryDemo')}
-            onPress={() => followChoice('demo')}
+            onPress={() => startSetup('demo')}
           />
         </>
       }

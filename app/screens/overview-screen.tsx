@@ -35,7 +35,7 @@ function ServerOverview({ server }: ServerOverviewProps): ReactElement {
   return (
     <Screen>
       {query === null ? (
-        <ServerHeader server={server} {...refresh}>
+        <ServerHeader server={server} shownServerIds={[server.id]}>
           <IconButton
             icon="search"
             label={t('common.search')}
@@ -49,7 +49,7 @@ function ServerOverview({ server }: ServerOverviewProps): ReactElement {
       <ResourceList
         resources={shownResources}
         header={query === null ? <OverviewHeader server={server} /> : null}
-        emptyState={<OverviewEmptyState server={server} unmatchedQuery={query} {...refresh} />}
+        emptyState={<OverviewEmptyState server={server} unmatchedQuery={query} />}
         footer={<OverviewFooter serverId={server.id} />}
         {...refresh}
       />

@@ -53,6 +53,7 @@ export function ActiveDeploymentCard(props: ActiveDeploymentCardProps): ReactEle
     t(`detail.history.trigger.${trigger}`),
     usualSeconds !== null &&
       kind === 'deploy' &&
+      !isStalled &&
       t('status.usually', { duration: formatDuration(usualSeconds) }),
   );
 

@@ -38,7 +38,7 @@ export function DeployTimeChart({ times, loadingCount }: DeployTimeChartProps): 
           style={styles.chart}
         >
           {Array.from({ length: loadingCount }, (_, index) => (
-            <View key={index} style={[styles.bar, { backgroundColor: colors.surface }]} />
+            <View key={index} style={[styles.bar, { backgroundColor: colors.border }]} />
           ))}
           {times?.bars.map(({ uuid, status, relativeHeight }) => (
             <View

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HostBanner } from '@/components/status/host-banner';
-import { ServerProblemBanner } from '@/components/status/server-problem';
+import { ServerProblemBanner } from '@/components/status/server-problem-banner';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { LargeTitle } from '@/components/ui/screen-header';

@@ -2,10 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProblemState } from '@/components/status/server-problem';
+import { ProblemState } from '@/components/status/problem-state';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SkeletonList } from '@/components/ui/skeleton';
-import { useRefresh } from '@/hooks/use-refresh';
 import { useResourceLookup } from '@/hooks/use-resource-lookup';
 import { useServerStatus } from '@/hooks/use-servers';
 import { useServices } from '@/hooks/use-services';
@@ -24,7 +23,6 @@ export function MissingResource({ server }: MissingResourceProps): ReactElement 
   const { servers } = useServices();
   const isLookupPending = useResourceLookup(server.id);
   const { problem } = useServerStatus(server.id);
-  const { refresh, isRefreshing } = useRefresh([server.id]);
 
   function openOverview(): void {
     servers.selectServer(server.id);
@@ -32,16 +30,7 @@ export function MissingResource({ server }: MissingResourceProps): ReactElement 
   }
 
   if (isLookupPending) return <SkeletonList rowCount={SKELETON_ROW_COUNT} />;
-  if (problem) {
-    return (
-      <ProblemState
-        serverId={server.id}
-        problem={problem}
-        onRetry={refresh}
-        isRetrying={isRefreshing}
-      />
-    );
-  }
+  if (problem) return <ProblemState serverId={server.id} problem={problem} />;
   return (
     <EmptyState
       icon="help-outline"

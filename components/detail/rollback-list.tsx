@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionDialog } from '@/components/actions/action-dialog';
-import { ServerProblemBanner } from '@/components/status/server-problem';
+import { ServerProblemBanner } from '@/components/status/server-problem-banner';
 import { AppText } from '@/components/ui/app-text';
 import { Card, CardList } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';

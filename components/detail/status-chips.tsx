@@ -28,7 +28,7 @@ function StateChip({ resource, history }: StatusChipsProps): ReactElement {
   return (
     <Chip
       icon={icon}
-      tone={tone}
+      tone={state === 'stalled' ? 'warning' : tone}
       isSpinning={state === 'deploying'}
       label={isNeverDeployed ? t('detail.neverDeployed') : t(`status.state.${state}`)}
     />

@@ -31,7 +31,7 @@ export function IncidentCard({ group, serverName }: IncidentCardProps): ReactEle
   const isOpen = state === 'open';
   const buttonVariant = isOpen ? 'onTint' : 'secondary';
 
-  function dismiss(): void {
+  function dismissIncidents(): void {
     adapters.haptics?.play('impact');
     incidents.dismissGroup(group);
   }
@@ -42,14 +42,14 @@ export function IncidentCard({ group, serverName }: IncidentCardProps): ReactEle
   }
 
   return (
-    <SwipeToDismiss onDismiss={dismiss}>
+    <SwipeToDismiss onDismiss={dismissIncidents}>
       <Card tone={isOpen ? 'danger' : 'neutral'}>
         <Pressable
           role="button"
           onPress={openLog}
           accessibilityActions={[{ name: 'dismiss', label: t('incidents.dismiss') }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'dismiss' && dismiss()
+            nativeEvent.actionName === 'dismiss' && dismissIncidents()
           }
           style={({ pressed }) => pressed && styles.pressed}
         >
@@ -74,7 +74,7 @@ export function IncidentCard({ group, serverName }: IncidentCardProps): ReactEle
             variant="text"
             size="compact"
             label={t('incidents.dismiss')}
-            onPress={dismiss}
+            onPress={dismissIncidents}
             style={styles.dismiss}
           />
         </View>

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -23,7 +24,7 @@ export type LogBlockProps = {
 
 const MIN_DIGIT_COUNT = 3;
 
-/** One item of the list. Its lines are keyed by position, so they are recycled along with it. */
+/** One item of the list. Its lines are keyed by index, so they are recycled along with it. */
 export const LogBlock = memo(function LogBlock({
   blockIndex,
   document,
@@ -35,6 +36,7 @@ export const LogBlock = memo(function LogBlock({
   onTargetLayout,
   onCopyLine,
 }: LogBlockProps): ReactElement {
+  const copyLabel = useTranslation().t('log.copy.line');
   const firstRowIndex = blockIndex * ROWS_PER_BLOCK;
   const remainingRowCount = document.rowCount - firstRowIndex;
   const rows = Array.from({ length: Math.min(ROWS_PER_BLOCK, remainingRowCount) }, (_, offset) =>
@@ -44,18 +46,19 @@ export const LogBlock = memo(function LogBlock({
 
   return (
     <View style={remainingRowCount <= ROWS_PER_BLOCK && styles.lastBlock}>
-      {rows.map((row, position) => {
+      {rows.map((row, indexInBlock) => {
         const isTarget = row.index === target?.rowIndex;
         return (
           <LogLine
             // A view reports its layout when it mounts, but not when it only gains a handler.
-            key={isTarget ? `target-${target.id}` : position}
+            key={isTarget ? `target-${target.id}` : indexInBlock}
             row={row}
             excerpt={createRowExcerpt(row, searchResult, currentMatch)}
             digitCount={digitCount}
             showsTimestamp={options.showsTimestamps}
             isCause={row.index === causeRowIndex}
             onOffsetChange={isTarget ? onTargetLayout : undefined}
+            copyLabel={copyLabel}
             onCopy={onCopyLine}
           />
         );

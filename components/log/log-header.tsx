@@ -44,7 +44,7 @@ export function LogHeader({
     <>
       <ScreenHeader
         title={joinLabels(name, deployment && describePreview(deployment, t))}
-        subtitle={subtitle}
+        subtitle={subtitle ?? t('log.deploymentTitle')}
         actions={
           <IconButton icon="ellipsis-horizontal" label={t('log.menu.title')} onPress={openMenu} />
         }

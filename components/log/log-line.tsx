@@ -19,6 +19,8 @@ type LogLineProps = {
   isCause: boolean;
   /** Receives the distance from the top of the parent to the line, or to its current match. */
   onOffsetChange?: (offset: number) => void;
+  /** Names the screen reader's action, which does the same as a long press. */
+  copyLabel: string;
   onCopy: (text: string) => void;
 };
 
@@ -44,6 +46,7 @@ export function LogLine({
   showsTimestamp,
   isCause,
   onOffsetChange,
+  copyLabel,
   onCopy,
 }: LogLineProps): ReactElement {
   const colors = useColors();
@@ -64,6 +67,9 @@ export function LogLine({
 
   return (
     <View
+      accessible
+      accessibilityActions={[{ name: 'longpress', label: copyLabel }]}
+      onAccessibilityAction={() => onCopy(row.text)}
       onLayout={onOffsetChange && reportOffset}
       style={[
         styles.line,

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { getProblemIcon, useProblemAction } from '@/components/status/server-problem';
-import type { LabelledAction } from '@/components/ui/banner';
+import { getProblemIcon } from '@/components/status/problem-appearance';
 import type { IconName } from '@/components/ui/icon';
 import { MAX_RESPONSE_MEGABYTES } from '@/constants/limits';
 import type { Tone } from '@/constants/theme';
 import { describeProblem, type ProblemText } from '@/domain/text/problem-text';
+import { useProblemAction } from '@/hooks/use-problem-action';
 import type { LogState } from '@/services/log/log-state';
 import type { LogReference } from '@/services/log.service';
+import type { LabelledAction } from '@/types/labelled-action';
 import type { ServerProblem } from '@/types/server-error';
 
 export type LogStateProps = {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProblemState } from '@/components/status/server-problem';
+import { ProblemState } from '@/components/status/problem-state';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import type { Refresh } from '@/hooks/use-refresh';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useServerStatus } from '@/hooks/use-servers';
 import type { Server } from '@/types/server';
 
-type OverviewEmptyStateProps = Refresh & {
+type OverviewEmptyStateProps = {
   server: Server;
   /** Set when a search is what emptied the list. */
   unmatchedQuery: string | null;
@@ -18,10 +18,13 @@ type OverviewEmptyStateProps = Refresh & {
 
 const SKELETON_ROW_COUNT = 6;
 
-export function OverviewEmptyState(props: OverviewEmptyStateProps): ReactElement {
-  const { server, unmatchedQuery, isRefreshing, refresh } = props;
+export function OverviewEmptyState({
+  server,
+  unmatchedQuery,
+}: OverviewEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const { refresh } = useRefresh([server.id]);
   const { problem, hasSnapshot, isLoading } = useServerStatus(server.id);
 
   if (unmatchedQuery !== null) {
@@ -30,16 +33,7 @@ export function OverviewEmptyState(props: OverviewEmptyStateProps): ReactElement
       <EmptyState icon="search-outline" title={t('overview.noMatch.title')} message={message} />
     );
   }
-  if (problem) {
-    return (
-      <ProblemState
-        serverId={server.id}
-        problem={problem}
-        onRetry={refresh}
-        isRetrying={isRefreshing}
-      />
-    );
-  }
+  if (problem) return <ProblemState serverId={server.id} problem={problem} />;
   if (isLoading) {
     return (
       <>

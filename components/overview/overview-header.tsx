@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IncidentCard } from '@/components/incidents/incident-card';
 import { StorageBanner } from '@/components/shell/storage-banner';
 import { HostBanner } from '@/components/status/host-banner';
-import { ServerProblemBanner } from '@/components/status/server-problem';
+import { ServerProblemBanner } from '@/components/status/server-problem-banner';
 import { Button } from '@/components/ui/button';
 import { screenStyles } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';

@@ -27,10 +27,12 @@ export const ResourceRow = memo(function ResourceRow({
   isLast,
 }: ResourceRowProps): ReactElement {
   const navigation = useNavigation();
-  const { serverId, uuid: resourceUuid, status, lastDeployAt } = resource;
+  const { serverId, uuid: resourceUuid, status, lastDeployment } = resource;
   const { icon, tone } = getStateAppearance(resource);
   const deployment = status === 'deploying' ? resource.activeDeployment : null;
-  const age = lastDeployAt !== null && <AgeText serverId={serverId} timestamp={lastDeployAt} />;
+  // Incidents and the history also count from the end of a deployment.
+  const deployedAt = lastDeployment?.finishedAt ?? resource.lastDeployAt;
+  const age = deployedAt !== null && <AgeText serverId={serverId} timestamp={deployedAt} />;
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} borderTone={deployment ? 'accent' : 'neutral'}>

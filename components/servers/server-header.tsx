@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { HeaderBar } from '@/components/ui/screen-header';
-import type { Refresh } from '@/hooks/use-refresh';
+import { useRefresh } from '@/hooks/use-refresh';
 import type { Server } from '@/types/server';
 
 import { ServerSwitcher } from './server-switcher';
 
-type ServerHeaderProps = Refresh & {
+type ServerHeaderProps = {
   server: Server;
+  /** The servers that the button refreshes. */
+  shownServerIds: string[];
   /** More `IconButton`s. */
   children?: ReactNode;
 };
@@ -17,11 +19,11 @@ type ServerHeaderProps = Refresh & {
 /** The header of the Overview and of Incidents. Its button refreshes without a gesture. */
 export function ServerHeader({
   server,
-  isRefreshing,
-  refresh,
+  shownServerIds,
   children,
 }: ServerHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { refresh, isRefreshing } = useRefresh(shownServerIds);
   return (
     <HeaderBar>
       <ServerSwitcher server={server} />

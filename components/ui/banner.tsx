@@ -3,16 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import type { LabelledAction } from '@/types/labelled-action';
 
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
-
-export interface LabelledAction {
-  label: string;
-  onPress: () => void;
-  isLoading?: boolean;
-}
 
 type BannerProps = {
   icon: IconName;
@@ -36,7 +31,11 @@ export function Banner({
   const { foreground, background } = TONES[tone];
   const inlineAction = message === undefined ? action : undefined;
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
       <View style={[styles.text, inlineAction && styles.textBesideAction]}>
         <View style={styles.titleRow}>
           <Icon name={icon} size={ICON_SIZE} color={foreground} />

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING, type Tone } from '@/constants/theme';
+import type { LabelledAction } from '@/types/labelled-action';
 
 import { AppText } from './app-text';
-import type { LabelledAction } from './banner';
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';

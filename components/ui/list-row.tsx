@@ -7,7 +7,10 @@ import { useColors } from '@/hooks/use-colors';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 
-type ListRowProps = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> & {
+type ListRowProps = Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'accessibilityHint' | 'aria-checked' | 'testID'
+> & {
   title: string;
   /** Text, which can contain nested `AppText`. */
   subtitle?: ReactNode;
@@ -64,7 +67,9 @@ export function ListRow({
           {content}
         </Pressable>
       ) : (
-        <View style={mainStyle}>{content}</View>
+        <View accessible style={mainStyle}>
+          {content}
+        </View>
       )}
       {accessory}
     </View>

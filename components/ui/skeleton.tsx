@@ -25,7 +25,7 @@ type SkeletonListProps = {
 /** Stands in for a card of `ListRow`s while they load, at the same height. */
 export function SkeletonList({ rowCount }: SkeletonListProps): ReactElement {
   const { t } = useTranslation();
-  const fill = { backgroundColor: useColors().surface };
+  const fill = { backgroundColor: useColors().border };
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

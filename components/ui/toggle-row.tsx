@@ -31,7 +31,7 @@ export function ToggleRow({ title, subtitle, icon, isOn, onChange }: ToggleRowPr
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING) }],
   }));
 
-  function toggle(): void {
+  function toggleValue(): void {
     haptics?.play('selection');
     onChange(!isOn);
   }
@@ -40,6 +40,7 @@ export function ToggleRow({ title, subtitle, icon, isOn, onChange }: ToggleRowPr
     <ListRow
       role="switch"
       aria-label={title}
+      accessibilityHint={subtitle}
       aria-checked={isOn}
       title={title}
       subtitle={subtitle}
@@ -53,7 +54,7 @@ export function ToggleRow({ title, subtitle, icon, isOn, onChange }: ToggleRowPr
           />
         </View>
       }
-      onPress={toggle}
+      onPress={toggleValue}
     />
   );
 }

@@ -16,7 +16,7 @@ export const common: typeof english = {
   removeFavourite: '{{name}} aus den Favoriten entfernen',
   demo: {
     title: 'Demo',
-    message: 'Beispieldaten. Kein echter Server wird überwacht.',
+    message: 'Beispieldaten, kein echter Server',
     exit: 'Beenden',
     exitLabel: 'Demo beenden',
   },

@@ -1,6 +1,7 @@
 import type { log as english } from '../en/log';
 
 export const log: typeof english = {
+  deploymentTitle: 'Deployment-Log',
   runtimeTitle: 'Laufzeit-Log',
   live: 'live',
   outcome: { finished: 'Fertig', failed: 'Fehlgeschlagen', cancelled: 'Abgebrochen' },
@@ -45,6 +46,7 @@ export const log: typeof english = {
     done: 'Log kopiert',
     lineCount_one: '{{count, number}} Zeile',
     lineCount_other: '{{count, number}} Zeilen',
+    line: 'Zeile kopieren',
     lineDone: 'Zeile kopiert',
     refusedTitle: 'Kopieren nicht möglich',
     refusedMessage:

@@ -21,7 +21,7 @@ export const notifications: typeof english = {
     mayBeLate:
       'Ist Pierlight geschlossen, bestimmt das System, wann geprüft wird. Mitteilungen können sich daher verspäten.',
     pollingOff: 'Automatische Prüfungen sind aus. Mitteilungen kommen nur, wenn du aktualisierst.',
-    whileOpen: 'Du erhältst Mitteilungen, solange Pierlight geöffnet ist.',
+    whileOpen: 'Geprüft wird nur, solange Pierlight geöffnet ist.',
   },
   prompt: {
     title: 'Verpasse keinen Ausfall',

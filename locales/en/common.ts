@@ -14,7 +14,7 @@ export const common = {
   removeFavourite: 'Remove {{name}} from favourites',
   demo: {
     title: 'Demo',
-    message: 'Sample data. No real server is being watched.',
+    message: 'Sample data, not a real server',
     exit: 'Exit',
     exitLabel: 'Exit demo',
   },

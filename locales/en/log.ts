@@ -1,4 +1,5 @@
 export const log = {
+  deploymentTitle: 'Deployment log',
   runtimeTitle: 'Runtime log',
   live: 'live',
   outcome: { finished: 'Finished', failed: 'Failed', cancelled: 'Cancelled' },
@@ -42,6 +43,7 @@ export const log = {
     done: 'Log copied',
     lineCount_one: '{{count, number}} line',
     lineCount_other: '{{count, number}} lines',
+    line: 'Copy line',
     lineDone: 'Line copied',
     refusedTitle: "Couldn't copy to the clipboard",
     refusedMessage: 'The text may be too large. Export the log as a file instead.',

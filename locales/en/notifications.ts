@@ -15,7 +15,7 @@ export const notifications = {
     mayBeLate:
       'While Pierlight is closed, the system decides when it checks, so alerts can be late.',
     pollingOff: 'Automatic checks are off, so you are only notified when you refresh.',
-    whileOpen: 'You are notified while Pierlight is open.',
+    whileOpen: 'Checks run only while Pierlight is open.',
   },
   prompt: {
     title: "Don't miss a failure",

@@ -14,7 +14,7 @@ it('acceptance check 11: demo mode is still on after a force-quit', async () => 
 
   await renderApp(device);
 
-  expect(screen.getByText('Sample data. No real server is being watched.')).toBeOnTheScreen();
+  expect(screen.getByText('Sample data, not a real server')).toBeOnTheScreen();
   await openTab('Settings');
   expect(screen.getByRole('switch', { name: 'Demo mode' })).toBeChecked();
 });

@@ -1,0 +1,6 @@
+/** The button of a banner or an empty state. */
+export interface LabelledAction {
+  label: string;
+  onPress: () => void;
+  isLoading?: boolean;
+}
