@@ -136,7 +136,7 @@ describe('a running activity', () => {
     expect([...liveActivities.running.keys()]).toEqual(['first']);
   });
 
-  it('is adopted after a relaunch', async () => {
+  it('is not started twice after a relaunch', async () => {
     const { launch, liveActivities } = await startDeployment();
 
     await pollSurfaces(await launch());
@@ -145,7 +145,7 @@ describe('a running activity', () => {
     expect(liveActivities.running.get('first')?.expiresAtMs).toBe(Date.now() + 3.5 * MINUTE_MS);
   });
 
-  it('stays away after the user dismissed it, also after a relaunch', async () => {
+  it('is not started again after the user dismissed it, also after a relaunch', async () => {
     const { launch, liveActivities } = await startDeployment();
     liveActivities.running.delete('first');
 

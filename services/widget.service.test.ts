@@ -14,7 +14,7 @@ async function watchWithoutEarlierCalls() {
 }
 
 describe('reloads', () => {
-  it('spends none on a poll in which nothing changed', async () => {
+  it('do not happen for a poll in which nothing changed', async () => {
     const { services, widgets } = await watchWithoutEarlierCalls();
 
     await pollSurfaces(services);
@@ -22,7 +22,7 @@ describe('reloads', () => {
     expect(widgets.showSnapshot).not.toHaveBeenCalled();
   });
 
-  it('spends one when the timestamp is two minutes old', async () => {
+  it('happen once when the timestamp is two minutes old', async () => {
     const { services, widgets } = await watchWithoutEarlierCalls();
 
     await pollSurfaces(services, 2 * MINUTE_MS);
@@ -30,7 +30,7 @@ describe('reloads', () => {
     expect(widgets.showSnapshot).toHaveBeenCalledTimes(1);
   });
 
-  it('spends one on a poll with several changes', async () => {
+  it('happen once for a poll with several changes', async () => {
     const { services, widgets, fake } = await watchWithoutEarlierCalls();
     fake.addApp({ name: 'docs' });
     fake.startDeployment('storefront');
@@ -40,7 +40,7 @@ describe('reloads', () => {
     expect(widgets.showSnapshot).toHaveBeenCalledTimes(1);
   });
 
-  it('spends none on a relaunch', async () => {
+  it('do not happen for a relaunch', async () => {
     const { launch, widgets } = await watchWithoutEarlierCalls();
 
     await launch();
@@ -48,7 +48,7 @@ describe('reloads', () => {
     expect(widgets.showSnapshot).not.toHaveBeenCalled();
   });
 
-  it.each([15, 30, 60, 300])('keeps a deploy confirmed at a %i s interval', async (seconds) => {
+  it.each([15, 30, 60, 300])('keep a deploy confirmed at a %i s interval', async (seconds) => {
     const { services, fake, getEntry } = await watchSurfaces();
     services.preferences.setPreference('pollSeconds', seconds);
     fake.startDeployment('storefront');
@@ -62,7 +62,7 @@ describe('reloads', () => {
     expect([...statuses]).toEqual(['Building']);
   });
 
-  it('repeats a failed one after the next poll', async () => {
+  it('are repeated at the next poll after a failure', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const { services, widgets, fake, getEntry } = await watchSurfaces();
     widgets.showSnapshot.mockRejectedValueOnce(new Error('Reload refused'));
@@ -123,7 +123,7 @@ describe('a problem', () => {
     return phone;
   }
 
-  it('stands after a relaunch', async () => {
+  it('is still shown after a relaunch', async () => {
     const { launch, getEntry } = await watchUnreachableServer();
 
     await launch();

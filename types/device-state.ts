@@ -10,7 +10,7 @@ export const deviceStateSchema = z.object({
   lastBackgroundCheckAt: z.iso.datetime().nullable().catch(null),
   /** Set when the iCloud account changes, until the user agrees to upload to the new one. */
   isSyncPaused: z.boolean().catch(false),
-  /** A live activity starts once per deployment, so one that the user dismissed stays away. */
+  /** A live activity starts once per deployment, so a dismissed one does not start again. */
   startedLiveActivityUuids: z.array(z.string()).catch([]),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;

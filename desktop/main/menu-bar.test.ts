@@ -25,7 +25,7 @@ describe('icon menu', () => {
     expect(tray.openMenu().listItems()).toEqual(expected);
   });
 
-  it('is not attached on macOS, where it would take the left click', async () => {
+  it('is not attached on macOS, where it would open on a left click', async () => {
     const { tray } = await startTestShell();
     expect(tray.attachedMenu).toBeNull();
   });

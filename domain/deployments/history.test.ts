@@ -30,7 +30,7 @@ describe('splitDeployments', () => {
 });
 
 describe('findLiveDeployment', () => {
-  it('passes over failures and previews', () => {
+  it('skips failures and previews', () => {
     const ended = [
       createRow(3, { status: 'failed' }),
       createRow(2, { pullRequestId: 7 }),

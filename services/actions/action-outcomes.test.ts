@@ -62,7 +62,7 @@ describe('following a deployment', () => {
     expect(await resolveAfter(outcome, 5000)).toBeNull();
   });
 
-  it('survives an outage', async () => {
+  it('continues after an outage', async () => {
     const { fake, runAction } = await launchActions();
     const { outcome } = await runAction('api', REDEPLOY);
     fake.setFault(() => ({ type: 'networkError' }));

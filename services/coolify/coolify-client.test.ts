@@ -116,7 +116,7 @@ describe('the runtime log', () => {
     expect(await client.getRuntimeLog('a1', 100)).toBeNull();
   });
 
-  it('passes another refusal on', async () => {
+  it('rethrows another refusal', async () => {
     const { client } = createRecordingClient(() =>
       createCaseResponse('errors.json', 'token_without_team'),
     );

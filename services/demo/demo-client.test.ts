@@ -102,7 +102,7 @@ it('keeps its uuids between launches', async () => {
   expect((await listHistoryByName(relaunchedClient, 'billing-api'))[0]?.uuid).toBe(newest?.uuid);
 });
 
-it('shows a running deploy to a visitor who returns', async () => {
+it('shows a running deploy to a user who returns', async () => {
   jest.advanceTimersByTime(5 * HOUR_MS);
 
   expect(await client.listActiveDeployments()).toHaveLength(1);

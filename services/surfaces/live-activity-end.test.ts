@@ -64,7 +64,7 @@ describe('ends', () => {
     expect(liveActivities.ended).toHaveLength(1);
   });
 
-  it('and forgets that it was started', async () => {
+  it('and its uuid is removed from the device state', async () => {
     const { services, fake, deployment } = await watchRunningDeployment();
     fake.endDeployment(deployment, 'finished');
 

@@ -1,6 +1,12 @@
 import { createEventQueue } from '@/adapters/event-queue';
 import type { SyncChangeReason, SyncStore } from '@/types/adapters/sync';
 
+function copyEntry(key: string, source: Map<string, string>, target: Map<string, string>) {
+  const value = source.get(key);
+  if (value === undefined) target.delete(key);
+  else target.set(key, value);
+}
+
 /**
  * An in-memory key-value cloud. Like iCloud it merges nothing: the last upload of a key wins,
  * and a device sends and receives only when the test says so.
@@ -8,7 +14,7 @@ import type { SyncChangeReason, SyncStore } from '@/types/adapters/sync';
 export function createFakeCloud() {
   const entries = new Map<string, string>();
   const writtenValues: string[] = [];
-  const replicas = [];
+  const replicas: { upload(): void; download(): void }[] = [];
 
   function createSyncStore() {
     const localEntries = new Map<string, string>();
@@ -29,11 +35,6 @@ export function createFakeCloud() {
       },
       onExternalChange: changes.subscribe,
     };
-
-    function copyEntry(key, source, target) {
-      if (source.has(key)) target.set(key, source.get(key));
-      else target.delete(key);
-    }
 
     const replica = {
       ...syncStore,

@@ -1,7 +1,7 @@
 import type { Event, Notification } from '@notifee/react-native';
 import { EventEmitter } from 'node:events';
 
-import type { KeyValueStore } from '@/types/adapters/storage';
+import { createMemoryKeyValueStore } from '@/test/fakes/memory-storage';
 
 const EVENT_NAME = 'app.notifee.notification-event';
 const BACKGROUND_EVENT_NAME = 'app.notifee.notification-event-background';
@@ -31,16 +31,6 @@ function createNativeModule(androidApiLevel: number) {
   };
 }
 
-function createKeyValueStore(): KeyValueStore {
-  const items = new Map<string, string>();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
-}
-
 /** Mocks only notifee's native module, so that its own validation checks the adapter's calls. */
 export function loadNotifee(platform: 'ios' | 'android', androidApiLevel = 36) {
   const nativeModule = createNativeModule(androidApiLevel);
@@ -62,7 +52,7 @@ export function loadNotifee(platform: 'ios' | 'android', androidApiLevel = 36) {
   const { createNotificationScheduler } = jest.requireActual<
     typeof import('@/adapters/notifications/notification-scheduler')
   >('@/adapters/notifications/notification-scheduler');
-  const keyValueStore = createKeyValueStore();
+  const keyValueStore = createMemoryKeyValueStore(new Map());
 
   return {
     nativeModule,

@@ -31,7 +31,10 @@ export async function renderAppWithServer(
   return { fake, device, services, serverId };
 }
 
-export async function pressButton(name: string | RegExp, container = screen) {
+export async function pressButton(
+  name: string | RegExp,
+  container: Pick<typeof screen, 'getByRole'> = screen,
+) {
   fireEvent.press(container.getByRole('button', { name }));
   await advanceTime();
 }

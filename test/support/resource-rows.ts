@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 /** FlashList positions its cells absolutely, so their order in the tree is not the visible one. */
-function getCellTop(element) {
+function getCellTop(element: ReturnType<typeof screen.getByTestId>): number {
   const { position, top } = StyleSheet.flatten(element.props.style) ?? {};
   return position === 'absolute' ? top : getCellTop(element.parent);
 }

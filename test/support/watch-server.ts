@@ -3,6 +3,8 @@ import type { Services } from '@/services/create-services';
 
 import { addServer, createTestDevice, launchServices, type TestDevice } from './test-device';
 
+type DeploymentOptions = NonNullable<Parameters<FakeCoolify['startDeployment']>[1]>;
+
 const POLL_INTERVAL_MS = 30_000;
 
 /** Lets `elapsedMs` pass, and then runs one automatic cycle for every server. */
@@ -27,7 +29,12 @@ export function createFakeWithApps(...names: string[]) {
 }
 
 /** Starts a deployment that ends before the next poll. */
-export function runDeployment(fake: FakeCoolify, app: string, outcome, options = {}) {
+export function runDeployment(
+  fake: FakeCoolify,
+  app: string,
+  outcome: DeploymentOptions['outcome'],
+  options: DeploymentOptions = {},
+) {
   return fake.startDeployment(app, { outcome, durationMs: 5000, ...options });
 }
 

@@ -18,7 +18,13 @@ const stepArbitrary = fc.record({
   clockOffsetMs: fc.integer({ min: -2, max: 2 }),
 });
 
-async function applyStep(devices, { deviceName, type, index, flag, clockOffsetMs }) {
+type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type SyncedDevices = Awaited<ReturnType<typeof launchSyncedDevices>>;
+
+async function applyStep(
+  devices: SyncedDevices,
+  { deviceName, type, index, flag, clockOffsetMs }: Step,
+) {
   const { services, syncStore, getState } = devices[deviceName];
   const serverId = getState().savedServers[index]?.id;
   const credentials = {
@@ -42,7 +48,7 @@ async function applyStep(devices, { deviceName, type, index, flag, clockOffsetMs
   await jest.advanceTimersByTimeAsync(0);
 }
 
-async function checkHistories(assertResult) {
+async function checkHistories(assertResult: (devices: SyncedDevices) => void) {
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 30, size: 'max' }), async (steps) => {
       const devices = await launchSyncedDevices();

@@ -1,4 +1,5 @@
 import { DEMO_PRODUCTION_SERVER } from '@/constants/demo';
+import type { FakeCoolify } from '@/dev/fake-coolify/fake-coolify';
 import { selectActiveServer, selectIsFavourite, selectPollStatus } from '@/store/selectors';
 
 import { launchSyncedDevices } from './synced-devices';
@@ -7,7 +8,7 @@ import { addServer, createTestDevice, launchServices } from '../support/test-dev
 
 installFakeClock();
 
-function createDraft(fake, name = 'Production') {
+function createDraft(fake: FakeCoolify, name = 'Production') {
   return { name, credentials: { origin: fake.baseUrl, token: fake.token, extraHeaders: [] } };
 }
 
