@@ -7,7 +7,7 @@ import {
   removePrefix,
   type LogLine,
 } from './log-lines';
-import { pickDiagnostic, pickFinalSentence } from './pick-diagnostic';
+import { MAX_LINE_COUNT, pickDiagnostic, pickFinalSentence } from './pick-diagnostic';
 
 const STEP_LINE = /^#\d+(?: |$)/;
 const STEP_ERROR = /^#\d+ ERROR: /;
@@ -67,16 +67,18 @@ function findStepErrorIndex(lines: LogLine[]): SlicedTask<number> {
   });
 }
 
+/** Reads backwards, because only the step's last lines are analysed. */
 function* readStepOutput(lines: LogLine[], stepPrefix: string): SlicedTask<LogLine[]> {
   const stepLines: LogLine[] = [];
-  for (const [index, line] of lines.entries()) {
-    if (line.text.startsWith(stepPrefix) && STEP_OUTPUT_PREFIX.test(line.text)) {
+  for (let index = lines.length - 1; index >= 0 && stepLines.length < MAX_LINE_COUNT; index -= 1) {
+    const line = lines[index];
+    if (line?.text.startsWith(stepPrefix) && STEP_OUTPUT_PREFIX.test(line.text)) {
       const text = line.text + getContinuation(lines[index + 1]);
       stepLines.push(removePrefix({ ...line, text }, STEP_OUTPUT_PREFIX));
     }
     if (index % ITEMS_PER_STEP === 0) yield;
   }
-  return stepLines;
+  return stepLines.reverse();
 }
 
 /** Before 4.5.0 an entry can end in mid-line. The next one then starts without a step number. */

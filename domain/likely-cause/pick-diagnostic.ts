@@ -6,7 +6,7 @@ import { canBeNotice, listCandidates, type Candidate } from './list-candidates';
 import { getAnalysedText, type LogLine } from './log-lines';
 
 /** A tool stops soon after its error, so earlier output is not analysed. */
-const MAX_LINE_COUNT = 2000;
+export const MAX_LINE_COUNT = 2000;
 
 /** Deducted for each later progress line, which suggests that the tool survived the error. */
 const PROGRESS_PENALTY = 2;

@@ -60,6 +60,35 @@ it.each(FAKE_VERSIONS)('finds the row of the likely cause on %s', async (version
   expect([cause.text, getTexts()[cause.index]]).toEqual([CAUSE, expect.stringContaining(CAUSE)]);
 });
 
+it('keeps the cause when entries follow the failure report', async () => {
+  const fake = createLogFake();
+  const deployment = fake.addEndedDeployment('api', OLD_FAILURE);
+  const { session } = await openLogSession(fake, deployment);
+  const { cause } = session.getState();
+  fake.appendLog(deployment, ['Cleanup finished.']);
+  await session.refresh();
+  expect(session.getState().cause).toBe(cause);
+});
+
+it('finds the cause again when a later failure report arrives', async () => {
+  const fake = createLogFake();
+  const deployment = fake.addEndedDeployment('api', OLD_FAILURE);
+  const { session } = await openLogSession(fake, deployment);
+  fake.appendLog(deployment, ['Deployment failed: The job timed out.']);
+  await session.refresh();
+  expect(session.getState().cause.text).toBe('The job timed out.');
+});
+
+it('finds the cause again when the rest of the failure report arrives', async () => {
+  const fake = createLogFake();
+  const logEntries = ['Starting.', 'Deployment failed: Command execution failed (exit code 1).'];
+  const deployment = fake.addEndedDeployment('api', { ...OLD_FAILURE, logEntries });
+  const { session } = await openLogSession(fake, deployment);
+  fake.appendLog(deployment, [`Error: ${CAUSE}`]);
+  await session.refresh();
+  expect(session.getState().cause.text).toBe(CAUSE);
+});
+
 it('claims that there is no cause only once the log is complete', async () => {
   const fake = createLogFake();
   const deployment = fake.addEndedDeployment('api', { outcome: 'failed', failure: 'interrupted' });

@@ -2,9 +2,10 @@ import { LOG_COMPLETION_DELAY_MS } from '@/constants/polling';
 import { SECOND_MS } from '@/constants/time';
 import { findDeploymentPhase } from '@/domain/deployment-phase';
 import { isActiveDeployment } from '@/domain/deployments/deployments';
+import { isCauseDecidedBy } from '@/domain/likely-cause/find-likely-cause';
 import { indexLog } from '@/domain/log/index-log';
 import { findCauseRow } from '@/domain/log/log-cause';
-import type { LogRow } from '@/domain/log/log-document';
+import { countSharedSegments, type LogDocument, type LogRow } from '@/domain/log/log-document';
 import type { Deployment } from '@/types/deployment';
 import type { LogEntryList, UnparsedLog } from '@/types/log';
 import type { DeploymentWithLog, ServerClient } from '@/types/server-client';
@@ -47,7 +48,17 @@ export function createDeploymentLogReader(
 ): LogReader {
   let lastRead: { characterCount: number; status: string; secrets: string[] } | null = null;
   let finalDelaysMs: number[] | null = null;
-  let causeRow: LogRow | null = null;
+  let lastCause: { document: LogDocument; row: LogRow | null } | null = null;
+
+  /** Coolify logs its cleanup after the failure report, which does not change the cause. */
+  async function updateCause(entries: LogEntryList, document: LogDocument): Promise<void> {
+    const isDecided =
+      lastCause !== null &&
+      countSharedSegments(lastCause.document, document) > 0 &&
+      (await runInSlices(isCauseDecidedBy(entries, lastCause.document.entryCount)));
+    if (isDecided) return;
+    lastCause = { document, row: await runInSlices(findCauseRow(entries, document)) };
+  }
 
   /** The rows are published first, so that they do not wait for the phase or the cause. */
   async function applyLog(
@@ -71,7 +82,8 @@ export function createDeploymentLogReader(
       const phase = await runInSlices(findDeploymentPhase(newEntries));
       if (phase) store.setState({ phase });
     }
-    causeRow = status === 'failed' ? await runInSlices(findCauseRow(entries, document)) : null;
+    if (status === 'failed') await updateCause(entries, document);
+    else lastCause = null;
   }
 
   function getNextDelayMs({ deployment, log }: DeploymentWithLog): number | null {
@@ -96,7 +108,7 @@ export function createDeploymentLogReader(
     const isCauseFinal = deployment.status === 'failed' && log !== null && delayMs === null;
     store.setState({
       deployment,
-      cause: causeRow ?? (isCauseFinal ? 'none' : null),
+      cause: lastCause?.row ?? (isCauseFinal ? 'none' : null),
       unavailableReason: log ? null : 'noPermission',
     });
     return delayMs;
