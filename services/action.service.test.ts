@@ -1,3 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@/constants/time';
+import { selectResource } from '@/store/selectors';
 import { installFakeClock } from '@/test/support/fake-clock';
 import {
   createActionFake,
@@ -6,6 +8,7 @@ import {
   REDEPLOY,
   resolveAfter,
 } from '@/test/support/run-action';
+import { launchServices, type TestDevice } from '@/test/support/test-device';
 import { getNotificationTitles, pollAfter } from '@/test/support/watch-server';
 
 installFakeClock();
@@ -103,14 +106,63 @@ describe('the pending action', () => {
 });
 
 describe('notifications', () => {
+  /** Ends the running process, and runs a background refresh an hour later. */
+  async function pollInLaterLaunch(device: TestDevice) {
+    await jest.advanceTimersByTimeAsync(0);
+    jest.clearAllTimers();
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    const services = await launchServices(device);
+    await services.background.runBackgroundRefresh();
+    return services;
+  }
+
   it("are not sent for the user's own stop, also when the server's clock is ahead", async () => {
     const fake = createActionFake({ clockOffsetMs: 3_600_000 });
-    const { device, services, runAction } = await launchActions(fake);
+    const { device, services, runAction, getResource } = await launchActions(fake);
 
     await runAction('api', { type: 'stop' });
     await pollAfter(services);
 
+    expect(getResource('api').status).toBe('stopped');
     expect(getNotificationTitles(device)).toEqual([]);
+  });
+
+  it.each(['api', 'search', 'postgres'])(
+    "are not sent for the user's own stop of %s that a launch an hour later sees first",
+    async (uuid) => {
+      const { device, serverId, runAction } = await launchActions();
+      await runAction(uuid, { type: 'stop' });
+
+      const { store } = await pollInLaterLaunch(device);
+
+      expect(selectResource(store.getState(), { serverId, resourceUuid: uuid }).status).toBe(
+        'stopped',
+      );
+      expect(getNotificationTitles(device)).toEqual([]);
+    },
+  );
+
+  it("are sent for someone else's stop an hour after the user's restart", async () => {
+    const { fake, device, runAction } = await launchActions();
+    await runAction('postgres', { type: 'restart' });
+    jest.setSystemTime(Date.now() + MINUTE_MS);
+    fake.setStatus('postgres', 'exited:unhealthy');
+
+    await pollInLaterLaunch(device);
+
+    expect(getNotificationTitles(device)).toEqual(['postgres has stopped']);
+  });
+
+  it("are sent for someone else's stop long after a poll saw that the user's had no effect", async () => {
+    const { fake, device, services, runAction } = await launchActions();
+    fake.failNextRequest({ type: 'badGateway' }, '/stop');
+    await runAction('postgres', { type: 'stop' });
+    await pollAfter(services, HOUR_MS);
+
+    fake.setStatus('postgres', 'exited:unhealthy');
+    await pollAfter(services);
+
+    expect(getNotificationTitles(device)).toEqual(['postgres has stopped']);
   });
 
   it("are sent for someone else's stop after the user's restart was not queued", async () => {

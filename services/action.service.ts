@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { setUserAction, type UserAction } from '@/domain/monitor/user-actions';
 import { isContainerAction } from '@/domain/resources/available-actions';
 import { getResourceKey } from '@/domain/resources/resource-key';
 import { updateMonitor } from '@/store/mutations';
@@ -48,14 +49,11 @@ export function createActionService(dependencies: ActionDependencies): ActionSer
     pendingActions.setState((actions) => omitKey(actions, getResourceKey(reference)), true);
   }
 
-  function setUserActionAt(reference: ResourceReference, userActionAt: string | null): void {
-    const { serverId, resourceUuid } = reference;
-    updateMonitor(store, serverId, (monitor) => {
-      const record = monitor.records[resourceUuid];
-      if (!record) return monitor;
-      const records = { ...monitor.records, [resourceUuid]: { ...record, userActionAt } };
-      return { ...monitor, records };
-    });
+  function recordUserAction(
+    { serverId, resourceUuid }: ResourceReference,
+    userAction: UserAction,
+  ): void {
+    updateMonitor(store, serverId, (monitor) => setUserAction(monitor, resourceUuid, userAction));
   }
 
   /** Marks a start, restart or stop as the user's own first, since a poll can see it at once. */
@@ -66,9 +64,10 @@ export function createActionService(dependencies: ActionDependencies): ActionSer
   ): Promise<SentAction> {
     const { serverId, resourceUuid } = reference;
     const state = store.getState();
-    const previousAt = state.monitors[serverId]?.records[resourceUuid]?.userActionAt ?? null;
+    const previousRecord = state.monitors[serverId]?.records[resourceUuid];
     if (isContainerAction(action)) {
-      setUserActionAt(reference, toTimestamp(Date.now() + selectClockOffsetMs(state, serverId)));
+      const userActionAt = toTimestamp(Date.now() + selectClockOffsetMs(state, serverId));
+      recordUserAction(reference, { userActionAt, userActionType: action.type });
     }
     const sent = await sendAction(
       async () => (await connections.getConnection(serverId)).client,
@@ -76,7 +75,7 @@ export function createActionService(dependencies: ActionDependencies): ActionSer
       action,
     );
     const hasNoEffect = sent.result.type === 'refused' || sent.result.type === 'notQueued';
-    if (hasNoEffect) setUserActionAt(reference, previousAt);
+    if (hasNoEffect && previousRecord) recordUserAction(reference, previousRecord);
     return sent;
   }
 

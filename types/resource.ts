@@ -62,6 +62,7 @@ export const resourceRecordSchema = z.object({
   conditionHeldUntil: z.iso.datetime().nullable(),
   /** When the user last started, restarted or stopped the resource from this device. */
   userActionAt: z.iso.datetime().nullable(),
+  userActionType: z.enum(['start', 'restart', 'stop']).nullable().default(null),
   /** The newest deployment that has an outcome. */
   lastDeployment: deploymentSchema
     .pick({ id: true, uuid: true, status: true, startedAt: true, finishedAt: true })

@@ -31,6 +31,7 @@ function updateRecord(
       condition: isReliable ? readCondition(details) : null,
       conditionHeldUntil: null,
       userActionAt: null,
+      userActionType: null,
       lastDeployment: null,
       liveDeployment: null,
       recentDurationsSeconds: [],

@@ -1,16 +1,17 @@
-import { USER_ACTION_WINDOW_MS } from '@/constants/polling';
 import type { Monitor } from '@/types/monitor';
 import type { MonitorEvent, ResourceEventType } from '@/types/monitor-event';
 import type { Condition, ResourceDetails, ResourceRecord } from '@/types/resource';
 import { getAgeMs } from '@/utils/timestamp';
 
 import { addPendingEvents } from './pending-events';
+import { isCausedByUser } from './user-actions';
+import { isStopped } from '../resources/available-actions';
 
 /** Null for a state that says nothing yet, such as a container that is starting. */
 export function readCondition(details: ResourceDetails): Condition | null {
   const { containerState, health, hasCrashed } = details;
   if (hasCrashed) return 'crashed';
-  if (containerState === 'exited' || containerState === 'paused') return 'stopped';
+  if (isStopped(details)) return 'stopped';
   if (containerState === 'starting' || containerState === 'unknown') return null;
   return health === 'unknown' ? 'running' : health;
 }
@@ -34,19 +35,22 @@ export function findConditionChanges(monitor: Monitor, nowMs: number): Map<strin
 }
 
 function getEventType(
-  { details, condition, userActionAt }: ResourceRecord,
+  monitor: Monitor,
+  record: ResourceRecord,
   nextCondition: Condition,
   nowMs: number,
 ): ResourceEventType | null {
+  const { details, condition } = record;
   if (condition === null) return null;
   if (nextCondition === 'unhealthy') return 'becameUnhealthy';
   if (nextCondition === 'crashed') return 'crashed';
-  const isUserAction = getAgeMs(userActionAt, nowMs) < USER_ACTION_WINDOW_MS;
-  if (nextCondition === 'stopped') return isUserAction ? null : 'stopped';
+  if (nextCondition === 'stopped') {
+    return isCausedByUser(monitor, record, 'stop', nowMs) ? null : 'stopped';
+  }
   if (condition === 'unhealthy' || condition === 'crashed') return 'recovered';
   // An app starts through a deployment, which has its own event.
   const hasStarted = condition === 'stopped' && details.kind !== 'application';
-  return hasStarted && !isUserAction ? 'started' : null;
+  return hasStarted && !isCausedByUser(monitor, record, 'start', nowMs) ? 'started' : null;
 }
 
 /** Confirms the condition changes that `canConfirm` accepts, and records their events. */
@@ -61,7 +65,7 @@ export function applyConditionChanges(
     const record = records[resourceUuid];
     if (!record || !canConfirm(record.details)) continue;
     records[resourceUuid] = { ...record, condition };
-    const type = getEventType(record, condition, nowMs);
+    const type = getEventType(monitor, record, condition, nowMs);
     if (type) events.push({ id: `${type}.${resourceUuid}.${nowMs}`, type, resourceUuid });
   }
   return { ...addPendingEvents(monitor, events), records };
