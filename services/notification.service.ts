@@ -86,7 +86,7 @@ export function createNotificationService({
   async function attemptDelivery(planned: PlannedNotification): Promise<string[]> {
     const { notification, eventIds } = planned;
     try {
-      if ((await readPermission()) === 'granted') await scheduler.schedule(notification);
+      await scheduler.schedule(notification);
     } catch (error) {
       const attemptCount = (failedAttemptCounts.get(notification.id) ?? 0) + 1;
       failedAttemptCounts.set(notification.id, attemptCount);

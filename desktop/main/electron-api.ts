@@ -81,6 +81,7 @@ interface Tray {
 
 export interface Notification {
   on(name: 'click', listener: () => void): void;
+  on(name: 'show', listener: () => void): void;
   on(name: 'failed', listener: () => void): void;
   show(): void;
   close(): void;

@@ -55,6 +55,14 @@ describe('notifications', () => {
     expect(await request('getNotificationPermission')).toBe('granted');
   });
 
+  it('reports a granted permission again once a later notification is shown', async () => {
+    const { electron, notification, request } = await showNotification();
+    notification.emit('failed');
+    await request('showNotification', { ...CONTENT, id: 'failed.d2' });
+    getLastResult(electron.Notification).emit('show');
+    expect(await request('getNotificationPermission')).toBe('granted');
+  });
+
   it('reports a denied permission on a system without notifications', async () => {
     const { electron, request } = await startTestShell(createTestComputer({ platform: 'linux' }));
     electron.Notification.isSupported.mockReturnValue(false);

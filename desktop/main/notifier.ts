@@ -15,7 +15,7 @@ const SETTINGS_URLS: Partial<Record<NodeJS.Platform, string>> = {
 
 interface Notifier {
   showNotification(content: Payload<'showNotification'>): void;
-  /** Electron cannot read the permission, so a notification that failed stands for a denial. */
+  /** Electron cannot read the permission, so it counts as denied while the last notification failed. */
   getPermission(): NotificationPermission;
   requestPermission(): NotificationPermission;
   openSystemSettings(): Promise<void>;
@@ -41,9 +41,13 @@ export function createNotifier(
 
   return {
     showNotification({ id, title, body, target }) {
+      if (!electron.Notification.isSupported()) return;
       const systemId = createHash('sha256').update(id).digest('hex').slice(0, SYSTEM_ID_LENGTH);
       const notification = new electron.Notification({ id: systemId, title, body });
       notification.on('click', () => onClick(target));
+      notification.on('show', () => {
+        hasFailed = false;
+      });
       notification.on('failed', () => {
         hasFailed = true;
       });

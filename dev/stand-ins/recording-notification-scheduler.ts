@@ -9,7 +9,7 @@ import type {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface NotificationRecord {
-  /** Every call of `schedule`, oldest first. */
+  /** The notifications that were scheduled with permission, oldest first. */
   scheduled: LocalNotification[];
   permission: NotificationPermission;
   /** How the user answers the system's prompt. */
@@ -39,6 +39,7 @@ export function createRecordingNotificationScheduler(): RecordingNotificationSch
     tap: taps.push,
     onTap: taps.subscribe,
     async schedule(notification) {
+      if (record.getState().permission !== 'granted') return;
       record.setState(({ scheduled }) => ({ scheduled: [...scheduled, notification] }));
     },
     getPermission: async () => record.getState().permission,

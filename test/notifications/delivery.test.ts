@@ -156,6 +156,15 @@ it('delivers an event once when two deliveries overlap', async () => {
   expect(getNotificationTitles(device)).toEqual([FAILURE_TITLE]);
 });
 
+it('schedules a notification although the desktop infers a denial from an earlier failure', async () => {
+  const { device, services } = await watchFailure();
+  jest.spyOn(device.notifications, 'getPermission').mockResolvedValue('denied');
+
+  await pollAfter(services);
+
+  expect(getNotificationTitles(device)).toEqual([FAILURE_TITLE]);
+});
+
 it("names the channels in the app's language", async () => {
   const { device, services } = await watchServer();
 

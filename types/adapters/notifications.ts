@@ -19,6 +19,7 @@ export interface LocalNotification extends NotificationTarget {
 }
 
 export interface NotificationScheduler {
+  /** Without permission it shows nothing, and resolves. */
   schedule(notification: LocalNotification): Promise<void>;
   /** Also receives the tap that launched the app, once. */
   onTap(handler: (target: NotificationTarget) => void): Unsubscribe;
