@@ -19,6 +19,20 @@ export function isRouteRefusal(error: unknown): boolean {
   return hasErrorKind(error, 'forbidden', 'missingAbility', 'unsupportedRoute');
 }
 
+/** True when the remedy is in the server editor, and trying again would not help. */
+export function needsServerEdit({ kind }: ServerProblem): boolean {
+  return [
+    'tokenRejected',
+    'tokenExceedsRole',
+    'tokenCannotRead',
+    'tokenMissing',
+    'missingAbility',
+    'insecureUrl',
+    'redirect',
+    'loginProxy',
+  ].includes(kind);
+}
+
 /** Rethrows anything but a `ServerError`, so a programming error is never shown as an outage. */
 export function toServerProblem(error: unknown): ServerProblem {
   if (!(error instanceof ServerError)) throw error;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { needsServerEdit } from '@/domain/text/problem-text';
+import { needsServerEdit } from '@/domain/server-problems';
 import type { LabelledAction } from '@/types/labelled-action';
 import type { ServerProblem } from '@/types/server-error';
 

@@ -1,4 +1,4 @@
-import { isStale } from '@/domain/text/server-summary';
+import { isStale } from '@/domain/staleness';
 import {
   selectActiveServer,
   selectPollStatus,

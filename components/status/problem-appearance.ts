@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/icon';
-import { needsServerEdit } from '@/domain/text/problem-text';
+import { needsServerEdit } from '@/domain/server-problems';
 import type { ServerProblem } from '@/types/server-error';
 
 export function isOffline({ kind }: ServerProblem): boolean {

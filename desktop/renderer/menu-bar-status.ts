@@ -1,6 +1,7 @@
 import { countByUrgency } from '@/domain/resources/urgency';
+import { isStale } from '@/domain/staleness';
 import { describeProblem } from '@/domain/text/problem-text';
-import { describeCounts, isStale } from '@/domain/text/server-summary';
+import { describeCounts } from '@/domain/text/server-summary';
 import type { AppState } from '@/store/app-store';
 import { selectPollStatus, selectResources, selectServers } from '@/store/selectors';
 import type { Server } from '@/types/server';

@@ -17,8 +17,8 @@ import {
   getShortName,
   toDeviceTimeMs,
 } from './surface-text';
+import { getStaleTimeMs } from '../staleness';
 import { describePhase, describePreview } from '../text/resource-text';
-import { getStaleTimeMs } from '../text/server-summary';
 
 export type DeploymentOutcome = Pick<Deployment, 'uuid' | 'status' | 'startedAt' | 'finishedAt'>;
 

@@ -13,8 +13,8 @@ import {
 import { getAgeMs } from '@/utils/timestamp';
 
 import { buildEmptyEntry, buildStatusEntry, type WidgetSource } from './widget-entry';
+import { getStaleTimeMs } from '../staleness';
 import { describeProblem } from '../text/problem-text';
-import { getStaleTimeMs } from '../text/server-summary';
 
 function buildEntries(source: WidgetSource | null, locale: Locale): WidgetSnapshot['entries'] {
   if (!source?.fetchedAt) return [buildEmptyEntry(source, locale.t)];

@@ -22,17 +22,3 @@ export function summarizeProblem(problem: ServerProblem, t: TFunction): string {
   const { title, message } = describeProblem(problem, t);
   return `${title}. ${message}`;
 }
-
-/** True when the remedy is in the server editor, and trying again would not help. */
-export function needsServerEdit({ kind }: ServerProblem): boolean {
-  return [
-    'tokenRejected',
-    'tokenExceedsRole',
-    'tokenCannotRead',
-    'tokenMissing',
-    'missingAbility',
-    'insecureUrl',
-    'redirect',
-    'loginProxy',
-  ].includes(kind);
-}

@@ -1,24 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import type { IncidentGroup } from '@/types/incident';
 import type { Resource } from '@/types/resource';
 import { joinLabels } from '@/utils/join-labels';
 
 import { isProductionDeployment } from '../deployments/deployments';
 import { countByUrgency } from '../resources/urgency';
-
-/** Data counts as current for this long after the next poll was due. */
-const STALE_GRACE_MS = 3 * MINUTE_MS;
-
-/** The device time from which the data of a poll no longer counts as current. */
-export function getStaleTimeMs(fetchedAt: string, pollSeconds: number): number {
-  return Date.parse(fetchedAt) + pollSeconds * SECOND_MS + STALE_GRACE_MS;
-}
-
-export function isStale(fetchedAt: string | null, pollSeconds: number, nowMs: number): boolean {
-  return fetchedAt === null || nowMs > getStaleTimeMs(fetchedAt, pollSeconds);
-}
 
 export function countFailedPreviews(cards: IncidentGroup[]): number {
   return cards.filter(
