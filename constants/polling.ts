@@ -12,6 +12,8 @@ export const MAX_PROJECT_READS_PER_MINUTE = 20;
 /** Coolify's rate limit is per user, so this many requests are left to their other clients. */
 export const RESERVED_REQUEST_COUNT = 40;
 
+/** History rows carry whole logs, so pages stay small. */
+export const HISTORY_PAGE_SIZE = 5;
 /** Reading a log of this many characters or more delays the next read of a large log. */
 export const LARGE_LOG_LENGTH = 256 * 1024;
 export const LARGE_LOG_CHARACTERS_PER_MINUTE = 5_000_000;

@@ -59,14 +59,23 @@ describe('starts', () => {
     expect(liveActivities.running.size).toBe(0);
   });
 
-  it('three at most, and the next when one ends', async () => {
+  async function watchFourDeployments() {
     const names = ['a', 'b', 'c', 'd'];
     const fake = createFakeWithApps(...names);
-    const [first] = names.map((name) => fake.startDeployment(name, { uuid: name }));
-    const { services, liveActivities } = await watchSurfaces(fake);
-    expect([...liveActivities.running.keys()]).toEqual(['a', 'b', 'c']);
+    names.forEach((name) => fake.startDeployment(name, { uuid: name }));
+    return watchSurfaces(fake);
+  }
 
-    fake.endDeployment(first, 'finished');
+  it('for the three oldest deployments only', async () => {
+    const { liveActivities } = await watchFourDeployments();
+
+    expect([...liveActivities.running.keys()]).toEqual(['a', 'b', 'c']);
+  });
+
+  it('for a fourth deployment when one has ended', async () => {
+    const { fake, services, liveActivities } = await watchFourDeployments();
+
+    fake.endDeployment('a', 'finished');
     await pollSurfaces(services);
 
     expect([...liveActivities.running.keys()]).toEqual(['b', 'c', 'd']);

@@ -31,7 +31,7 @@ export function isUnreported(monitor: Monitor, deployment: Deployment): boolean 
   );
 }
 
-/** It had ended before Pierlight began to watch its app, so it is history and not news. */
+/** It had ended before Pierlight began to watch its app, so it gets no notification. */
 function isBaseline(monitor: Monitor, cursor: HistoryCursor, deployment: Deployment): boolean {
   return (
     cursor.deploymentCount === null &&

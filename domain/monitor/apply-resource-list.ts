@@ -11,7 +11,7 @@ import { addPendingEvents } from './pending-events';
 /** Covers the time that the previous list was in transit, and Coolify's whole-second timestamps. */
 const LIST_TIME_MARGIN_MS = MINUTE_MS;
 
-/** The names of the hosts that Coolify cannot reach. Null stands for a host of unknown name. */
+/** The names of the hosts that Coolify cannot reach. An unknown name is null. */
 export function findUnreachableHostNames(resources: ResourceDetails[]): (string | null)[] {
   const unreachable = resources.filter(({ isHostReachable }) => !isHostReachable);
   return [...new Set(unreachable.map(({ hostName }) => hostName))];

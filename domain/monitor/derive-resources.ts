@@ -34,7 +34,7 @@ function getFailureReason(details: ResourceDetails, hasIncident: boolean): Failu
   return details.hasCrashed ? 'crashed' : null;
 }
 
-/** The confirmed condition, not Coolify's latest word, which is false around a deployment. */
+/** The confirmed condition, not Coolify's latest status, which is false around a deployment. */
 function getHealth({ details, condition }: ResourceRecord): Health {
   const isRunning = STATUS_BY_CONTAINER_STATE[details.containerState] === 'running';
   return isRunning && (condition === 'healthy' || condition === 'unhealthy')

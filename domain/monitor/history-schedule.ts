@@ -9,11 +9,11 @@ const CLEANUP_BOUNDARIES_MS = [0, 15 * MINUTE_MS];
 const RATE_WINDOW_MS = 55 * SECOND_MS;
 
 interface HistoryCheckOptions {
-  /** The time that the cycle stands for. It gets that share of a minute's checks. */
+  /** The interval that the cycle covers. It gets that share of a minute's checks. */
   budgetMs: number;
   /** Checked first, since something about them has changed. */
   priorityUuids: ReadonlySet<string>;
-  /** An app whose check keeps failing waits for its turn like the others. */
+  /** An app whose check keeps failing is queued behind the others. */
   attemptedAtByUuid: ReadonlyMap<string, string>;
   nowMs: number;
 }

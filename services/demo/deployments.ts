@@ -44,7 +44,7 @@ function scheduleSuccess(deployment: SimulatedDeployment): void {
   scheduleStatus(app, { atMs: endsAtMs, status: getRunningStatus(app), deploymentId: id });
 }
 
-/** A deployment that has already ended only adds history, and leaves the status of `app` alone. */
+/** A deployment that has already ended only adds history, and does not change the status of `app`. */
 export function addDeployment(
   simulation: Simulation,
   app: SimulatedResource,

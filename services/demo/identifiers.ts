@@ -3,7 +3,7 @@ const COMMIT_LENGTH = 40;
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
-/** The 32-bit FNV-1a hash. It stands in for randomness, so every launch shows the same data. */
+/** The 32-bit FNV-1a hash. It replaces randomness, so every launch shows the same data. */
 export function hashText(text: string): number {
   let hash = FNV_OFFSET_BASIS;
   for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), FNV_PRIME);

@@ -1,9 +1,7 @@
+import { HISTORY_PAGE_SIZE } from '@/constants/polling';
 import { hasErrorKind } from '@/domain/server-problems';
 import type { Deployment } from '@/types/deployment';
 import type { ServerClient } from '@/types/server-client';
-
-/** Rows carry whole logs, so pages stay small. */
-const PAGE_SIZE = 5;
 
 interface Page {
   deployments: Deployment[];
@@ -30,7 +28,7 @@ interface PageOptions {
 export async function readPages(options: PageOptions): Promise<void> {
   const { client, appUuid, endIndex, shouldContinue, onPage } = options;
   let skip = options.startIndex;
-  let pageSize = PAGE_SIZE;
+  let pageSize = HISTORY_PAGE_SIZE;
   while (skip < endIndex && shouldContinue()) {
     const take = Math.min(pageSize, endIndex - skip);
     try {

@@ -11,7 +11,7 @@ import type { PollMemory } from './poll-memory';
 export interface CycleOptions {
   /** Reads everything, however recently it was read. */
   isUserRequest: boolean;
-  /** The time that the cycle stands for, which sets its number of history checks. */
+  /** The interval that the cycle covers, which sets its number of history checks. */
   budgetMs: number;
   /** An app whose history is checked in any case. */
   focusUuid?: string;
@@ -39,7 +39,7 @@ export interface PollCycle {
   /** The server's time at the cycle's first response, so that no data is taken as newer than it is. */
   getStartTimeMs(): number;
   getMonitor(): Monitor;
-  /** Applies `update` to the current monitor, so a dismissal made during the cycle stands. */
+  /** Applies `update` to the current monitor, so a dismissal made during the cycle is kept. */
   commit(update: (monitor: Monitor) => Monitor): void;
 }
 

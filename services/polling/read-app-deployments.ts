@@ -67,7 +67,7 @@ async function checkHistory(cycle: PollCycle, appUuid: string): Promise<HistoryC
     // Waiting would not help, so these neither block the app's health changes nor raise a banner.
     if (isDeleted || hasErrorKind(error, 'forbidden', 'missingAbility'))
       return { status: 'checked', history: null };
-    // An app that an interruption kept from being checked keeps its turn.
+    // An interrupted check is not recorded, so the app keeps its position in the queue.
     if (cycle.isInterrupted()) return { status: 'postponed' };
     return { status: 'failed', problem: toServerProblem(error) };
   }

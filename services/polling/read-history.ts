@@ -1,3 +1,4 @@
+import { HISTORY_PAGE_SIZE } from '@/constants/polling';
 import { isUnreported } from '@/domain/monitor/apply-deployments';
 import {
   hasReachedCursor,
@@ -13,8 +14,6 @@ import { observeDeployment } from './observe-deployment';
 import type { PollCycle } from './poll-cycle';
 import type { HistoryProgress } from './poll-memory';
 
-/** Rows carry whole logs, so pages stay small. */
-const MAX_PAGE_SIZE = 5;
 const FIRST_READ_PAGE_SIZE = 2;
 
 export interface HistoryRead extends HistoryPosition {
@@ -29,7 +28,7 @@ function getPageSize(cursor: HistoryCursor, currentCount: number | null, skip: n
       : // One more than the increase, so that the cursor's row is among them.
         [Math.max(currentCount - cursor.deploymentCount, 0) + 1];
   const rowCount = expectedRowCounts.find((count) => count > skip) ?? Infinity;
-  return Math.min(rowCount - skip, MAX_PAGE_SIZE);
+  return Math.min(rowCount - skip, HISTORY_PAGE_SIZE);
 }
 
 /** Before Coolify 4.3 the rows of one second have no order, so a higher id alone proves nothing. */
@@ -73,7 +72,7 @@ export async function readHistory(
     seen: new Map(),
     observations: new Map(),
   };
-  let maxPageSize = MAX_PAGE_SIZE;
+  let maxPageSize = HISTORY_PAGE_SIZE;
 
   do {
     const { skip } = progress;

@@ -1,6 +1,11 @@
 import { ENVIRONMENT_LIST_INTERVAL_MS, MAX_PROJECT_READS_PER_MINUTE } from '@/constants/polling';
 import { getRequestShare } from '@/domain/monitor/history-schedule';
-import { hasErrorKind, isRouteRefusal, toServerProblem } from '@/domain/server-problems';
+import {
+  hasErrorKind,
+  ignoreServerError,
+  isRouteRefusal,
+  toServerProblem,
+} from '@/domain/server-problems';
 import type { Project } from '@/types/server-client';
 import { getAgeMs, toTimestamp } from '@/utils/timestamp';
 
@@ -61,7 +66,7 @@ async function readProject(cycle: PollCycle, project: Project): Promise<void> {
 export async function refreshEnvironments(cycle: PollCycle): Promise<void> {
   const { memory, options } = cycle;
   if (!cycle.hasSpareRequests()) return;
-  if (memory.unreadProjects.length === 0) await queueProjects(cycle).catch(toServerProblem);
+  if (memory.unreadProjects.length === 0) await queueProjects(cycle).catch(ignoreServerError);
 
   const readCount = getRequestShare(MAX_PROJECT_READS_PER_MINUTE, options.budgetMs);
   await Promise.all(

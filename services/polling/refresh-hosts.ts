@@ -23,7 +23,7 @@ export async function refreshHosts(cycle: PollCycle): Promise<void> {
   if (hosts) cycle.memory.hosts = hosts;
 }
 
-/** New hosts, the host of the resource in focus, and the others in turn as the budget allows. */
+/** New hosts, the host of the resource in focus, and the least recently read within the budget. */
 function selectHostsToCheck({ memory, options }: PollCycle): Host[] {
   const { hosts, hostStatuses } = memory;
   const { budgetMs, focusUuid } = options;
