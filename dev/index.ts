@@ -1,3 +1,5 @@
+import '@/desktop/renderer/covered-screens.css';
+
 import { AppRoot } from '@/app/app-root';
 import { createServices } from '@/services/create-services';
 import { registerRootComponent } from 'expo';

@@ -1,4 +1,5 @@
 import './configure-zod';
+import './covered-screens.css';
 
 import { createDeviceInfo } from '@/adapters/device-info';
 import { createKeyValueStore } from '@/adapters/key-value-store';
