@@ -4,7 +4,7 @@ export const POPOVER_SIZE = { width: 400, height: 680 };
 /** The distance that the popover keeps from the menu bar, the taskbar and the display's edges. */
 const MARGIN = 6;
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampToRange(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -26,8 +26,8 @@ export function getPopoverBounds(anchor: Point, workArea: Rectangle): Rectangle 
   const width = Math.min(POPOVER_SIZE.width, right - left);
   const height = Math.min(POPOVER_SIZE.height, bottom - top);
   return {
-    x: Math.round(clamp(anchor.x - width / 2, left, right - width)),
-    y: Math.round(clamp(anchor.y - height / 2, top, bottom - height)),
+    x: Math.round(clampToRange(anchor.x - width / 2, left, right - width)),
+    y: Math.round(clampToRange(anchor.y - height / 2, top, bottom - height)),
     width,
     height,
   };

@@ -33,7 +33,7 @@ export function createSecretStore(
     );
   }
 
-  async function encrypt(value: string): Promise<Buffer> {
+  async function encryptSecret(value: string): Promise<Buffer> {
     const isAvailable = await safeStorage.isAsyncEncryptionAvailable();
     const encrypted = isAvailable ? await safeStorage.encryptStringAsync(value) : null;
     if (encrypted === null || usesFallbackKey(encrypted)) {
@@ -43,7 +43,7 @@ export function createSecretStore(
   }
 
   async function writeSecret(key: string, value: string): Promise<void> {
-    const encrypted = await encrypt(value);
+    const encrypted = await encryptSecret(value);
     const temporaryPath = path.join(directory, `.${key}`);
     await mkdir(directory, { recursive: true, mode: OWNER_ONLY_DIRECTORY_MODE });
     await writeFile(temporaryPath, encrypted, { mode: OWNER_ONLY_FILE_MODE });

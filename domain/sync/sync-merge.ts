@@ -12,7 +12,7 @@ function serializeRecord(record: SyncRecord): string {
 }
 
 /** A server's deletion is final, because its token is gone. Otherwise the later edit wins. */
-function supersedes(candidate: SyncRecord, current: SyncRecord): boolean {
+function supersedesRecord(candidate: SyncRecord, current: SyncRecord): boolean {
   if (isServerTombstone(candidate) !== isServerTombstone(current)) {
     return isServerTombstone(candidate);
   }
@@ -30,7 +30,7 @@ export function mergeSyncRecords(local: SyncRecords, remote: SyncRecords): SyncR
   const merged = { ...local };
   for (const [key, record] of Object.entries(remote)) {
     const current = merged[key];
-    if (!current || supersedes(record, current)) merged[key] = record;
+    if (!current || supersedesRecord(record, current)) merged[key] = record;
   }
   const deletedServerIds = readDeletedServerIds(merged);
   return Object.fromEntries(

@@ -21,7 +21,7 @@ type Answer = z.infer<typeof answerSchema>;
 const deployAnswerSchema = z.object({ deployments: z.tuple([answerSchema], z.unknown()) });
 
 export function createActions(http: HttpClient): Actions {
-  async function post(request: Omit<ApiRequest, 'method'>): Promise<Answer> {
+  async function postAction(request: Omit<ApiRequest, 'method'>): Promise<Answer> {
     return parseBody(answerSchema, await http.requestJson({ method: 'POST', ...request }));
   }
 
@@ -39,7 +39,7 @@ export function createActions(http: HttpClient): Actions {
     { kind, uuid }: ResourceIdentity,
     action: 'start' | 'restart',
   ): Promise<ActionReceipt> {
-    const answer = await post({ path: [RESOURCE_ROUTES[kind], uuid, action] });
+    const answer = await postAction({ path: [RESOURCE_ROUTES[kind], uuid, action] });
     if (kind === 'application') return toDeploymentReceipt(answer);
     return { deploymentUuid: null, isAlreadyQueued: false };
   }
@@ -52,17 +52,20 @@ export function createActions(http: HttpClient): Actions {
       return toDeploymentReceipt(parseBody(deployAnswerSchema, body).deployments[0]);
     },
     async rollBack(appUuid, commit) {
-      const answer = await post({ path: ['applications', appUuid, 'rollback'], data: { commit } });
+      const answer = await postAction({
+        path: ['applications', appUuid, 'rollback'],
+        data: { commit },
+      });
       return toDeploymentReceipt(answer);
     },
     async cancelDeployment(deploymentUuid) {
-      await post({ path: ['deployments', deploymentUuid, 'cancel'] });
+      await postAction({ path: ['deployments', deploymentUuid, 'cancel'] });
     },
     start: (resource) => startContainers(resource, 'start'),
     restart: (resource) => startContainers(resource, 'restart'),
     async stop({ kind, uuid }) {
       // The cleanup is on by default, and can delete the images that a rollback needs.
-      await post({
+      await postAction({
         path: [RESOURCE_ROUTES[kind], uuid, 'stop'],
         params: { docker_cleanup: false },
       });

@@ -13,7 +13,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function redeploy(name: string): Promise<ActionReceipt> {
+async function redeployApp(name: string): Promise<ActionReceipt> {
   return client.redeploy((await getResourceByName(client, name)).uuid, { skipBuildCache: false });
 }
 
@@ -22,7 +22,7 @@ async function getContainerState(name: string): Promise<string> {
 }
 
 it('queues, runs and finishes a redeploy of the failed app', async () => {
-  const { deploymentUuid } = await redeploy('billing-api');
+  const { deploymentUuid } = await redeployApp('billing-api');
 
   const statuses = [];
   for (const elapsedMs of [0, 5 * SECOND_MS, 2 * MINUTE_MS]) {
@@ -34,13 +34,13 @@ it('queues, runs and finishes a redeploy of the failed app', async () => {
 });
 
 it('answers a second redeploy with the queued one', async () => {
-  const { deploymentUuid } = await redeploy('docs');
+  const { deploymentUuid } = await redeployApp('docs');
 
-  expect(await redeploy('docs')).toEqual({ deploymentUuid, isAlreadyQueued: true });
+  expect(await redeployApp('docs')).toEqual({ deploymentUuid, isAlreadyQueued: true });
 });
 
 it('keeps a redeploy queued behind a running deployment', async () => {
-  await redeploy('storefront');
+  await redeployApp('storefront');
 
   jest.advanceTimersByTime(MINUTE_MS);
 

@@ -30,14 +30,14 @@ export function createDemoClient(serverId: string): ServerClient {
   const { getSimulation, getResource, getDeployment, countDeployments } =
     createDemoServer(serverId);
 
-  function deploy(app: SimulatedResource, plan: DeploymentOptions): ActionReceipt {
+  function deployApp(app: SimulatedResource, plan: DeploymentOptions): ActionReceipt {
     const duplicate = plan.kind === 'rollback' ? undefined : findDuplicate(app, Date.now());
     const deployment = duplicate ?? queueDeployment(getSimulation(), app, plan);
     return { deploymentUuid: deployment.uuid, isAlreadyQueued: duplicate !== undefined };
   }
 
-  function launch(resource: SimulatedResource, plan: DeploymentOptions): ActionReceipt {
-    if (resource.kind === 'application') return deploy(resource, plan);
+  function startResource(resource: SimulatedResource, plan: DeploymentOptions): ActionReceipt {
+    if (resource.kind === 'application') return deployApp(resource, plan);
     startContainers(resource, Date.now());
     return { deploymentUuid: null, isAlreadyQueued: false };
   }
@@ -83,11 +83,11 @@ export function createDemoClient(serverId: string): ServerClient {
 
     async redeploy(appUuid, { skipBuildCache }) {
       const app = getResource(appUuid);
-      return deploy(app, planRedeploy(app, skipBuildCache));
+      return deployApp(app, planRedeploy(app, skipBuildCache));
     },
     async rollBack(appUuid, commit) {
       const app = getResource(appUuid);
-      return deploy(app, planRollback(app, commit));
+      return deployApp(app, planRollback(app, commit));
     },
     async cancelDeployment(uuid) {
       const deployment = getDeployment(uuid);
@@ -96,11 +96,11 @@ export function createDemoClient(serverId: string): ServerClient {
     },
     async start({ uuid }) {
       const resource = getResource(uuid);
-      return launch(resource, planRedeploy(resource, false));
+      return startResource(resource, planRedeploy(resource, false));
     },
     async restart({ uuid }) {
       const resource = getResource(uuid);
-      return launch(resource, planRestart(resource, Date.now()));
+      return startResource(resource, planRestart(resource, Date.now()));
     },
     stop: async ({ uuid }) => stopContainers(getResource(uuid), Date.now()),
   };

@@ -31,7 +31,11 @@ function isQueueFull(context: RouteContext, app: SimulatedResource): boolean {
   return hasFeature(settings, 'queueLimit') && queuedCount >= settings.queueLimit;
 }
 
-function enqueue(context: RouteContext, app: SimulatedResource, plan: DeploymentOptions): string {
+function enqueueDeployment(
+  context: RouteContext,
+  app: SimulatedResource,
+  plan: DeploymentOptions,
+): string {
   const { simulation, settings } = context;
   const extraBuildOutput = createFillerForSize(settings.logBytes);
   const options = { extraBuildOutput, ...plan, ...settings.actionDeployment };
@@ -73,7 +77,7 @@ export function deployApplication(context: RouteContext): Reply {
       isAccurate ? duplicate.uuid : createNonexistentUuid(context),
     );
   }
-  const deploymentUuid = enqueue(context, app, planRedeploy(app, isForced(context)));
+  const deploymentUuid = enqueueDeployment(context, app, planRedeploy(app, isForced(context)));
   return createReceipt(`Application ${app.name} deployment queued.`, deploymentUuid);
 }
 
@@ -94,7 +98,7 @@ function answerStartOrRestart(
     const deploymentUuid = isAccurate ? duplicate.uuid : undefined;
     return createJsonReply({ message: DUPLICATE_MESSAGE, deployment_uuid: deploymentUuid });
   }
-  return createJsonReply({ message, deployment_uuid: enqueue(context, app, plan) });
+  return createJsonReply({ message, deployment_uuid: enqueueDeployment(context, app, plan) });
 }
 
 export function startApplication(context: RouteContext, app: SimulatedResource): Reply {
@@ -131,7 +135,7 @@ export function rollBackApplication(context: RouteContext, app: SimulatedResourc
     });
   }
   if (isQueueFull(context, app)) return createMessageReply(400, QUEUE_FULL_MESSAGE);
-  const deploymentUuid = enqueue(context, app, planRollback(app, commit));
+  const deploymentUuid = enqueueDeployment(context, app, planRollback(app, commit));
   return createJsonReply({
     message: 'Rollback deployment queued.',
     deployment_uuid: deploymentUuid,
