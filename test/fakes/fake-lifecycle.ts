@@ -2,8 +2,11 @@ import { EventEmitter } from 'node:events';
 
 type Listener = (value: boolean) => void;
 
+/** The running app with two open logs has 11, which is above Node's default. */
+const MAX_LISTENER_COUNT = 20;
+
 export function createFakeLifecycle() {
-  const events = new EventEmitter();
+  const events = new EventEmitter().setMaxListeners(MAX_LISTENER_COUNT);
   let isInForeground = true;
 
   function subscribe(eventName: string, listener: Listener) {

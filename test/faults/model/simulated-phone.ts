@@ -26,7 +26,7 @@ export async function createSimulatedPhone(fake: FakeCoolify) {
     return app.services.store.getState().monitors[serverId];
   }
 
-  /** A summary names no deployment. It stands for the pending events of its channel. */
+  /** A summary names no deployment. It covers the pending events of its channel. */
   function listCoveredUuids({ deploymentUuid, channel }: LocalNotification): string[] {
     if (deploymentUuid !== null) return [deploymentUuid];
     return getMonitor().pendingEvents.flatMap((event) =>
