@@ -2,9 +2,9 @@ import type { actions as english } from '../en/actions';
 
 export const actions: typeof english = {
   label: {
-    redeploy: 'Neu deployen',
+    redeploy: 'Deployen',
     start: 'Starten',
-    restart: 'Neu starten',
+    restart: 'Neustart',
     stop: 'Stoppen',
     rollBack: 'Rollback',
     cancel: 'Deployment abbrechen',

@@ -51,7 +51,7 @@ export const detail: typeof english = {
     openCoolify: 'In Coolify öffnen',
     host: 'Host {{host}}',
     mute: 'Stummschalten',
-    muteHint: 'Keine Mitteilungen auf diesem Gerät',
+    muteHint: 'Nur auf diesem Gerät',
   },
   rollback: {
     title: 'Rollback',

@@ -15,7 +15,7 @@ export const incidents: typeof english = {
   sinceFixed: 'Fehlgeschlagen, inzwischen behoben',
   failureCount: '{{count}} Fehlschläge',
   viewLog: 'Log öffnen',
-  redeploy: 'Neu deployen',
+  redeploy: 'Deployen',
   dismiss: 'Ausblenden',
   fixedAfter: 'Nach {{duration}} behoben',
   fixed: 'Behoben',

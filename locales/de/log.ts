@@ -34,7 +34,7 @@ export const log: typeof english = {
   menu: {
     title: 'Log-Optionen',
     commands: 'Befehle',
-    commandsHint: 'Was Coolify je Schritt ausgeführt hat',
+    commandsHint: 'Was Coolify ausgeführt hat',
     timestamps: 'Zeitstempel',
     timestampsHint: 'Wann jede Zeile geschrieben wurde',
     footnote: 'Was du hier einschaltest, wird auch kopiert und exportiert.',

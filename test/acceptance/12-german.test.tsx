@@ -13,7 +13,7 @@ it('acceptance check 12: in German, all text of the Redeploy confirmation is Ger
   await openTab('Übersicht');
   await pressText('api');
 
-  await pressButton('Neu deployen');
+  await pressButton('Deployen');
 
   const expectedTexts = [
     'api neu deployen?',
@@ -21,7 +21,7 @@ it('acceptance check 12: in German, all text of the Redeploy confirmation is Ger
     'Shop · production',
     'Ohne Build-Cache',
     'Abbrechen',
-    'Neu deployen',
+    'Deployen',
   ];
   const dialog = getDialog();
   expect(dialog.getAllByText(/\w/)).toHaveLength(expectedTexts.length);
