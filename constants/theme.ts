@@ -151,5 +151,7 @@ export const SIZES = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** Titles start out large. Beyond this scale a single word no longer fits a phone's width. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
 export const DISABLED_OPACITY = 0.45;
 export const SPRING = { damping: 22, stiffness: 340, mass: 0.7 } as const;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import {
@@ -11,6 +11,7 @@ import {
   type ResourceActionType,
 } from '@/domain/resources/available-actions';
 import { usePendingAction } from '@/hooks/use-actions';
+import { useIsTextLarge } from '@/hooks/use-window-layout';
 import type { Action } from '@/types/action';
 import type { Resource } from '@/types/resource';
 
@@ -22,12 +23,9 @@ type ActionBarProps = {
   onRequest: (action: Action) => void;
 };
 
-/** The window width that four tiles need at the default text size. */
-const MIN_SINGLE_ROW_WIDTH = 320;
-
 export function ActionBar({ resource, onRequest }: ActionBarProps): ReactElement {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const pendingAction = usePendingAction(resource);
 
   function selectAction(actionType: ResourceActionType): void {
@@ -49,7 +47,7 @@ export function ActionBar({ resource, onRequest }: ActionBarProps): ReactElement
             isPrimary={isAvailable && actionType === getPrimaryActionType(resource)}
             isPending={actionType === pendingAction?.type}
             isDisabled={!isAvailable || pendingAction !== undefined}
-            isWide={width < MIN_SINGLE_ROW_WIDTH * fontScale}
+            isWide={isTextLarge}
             onPress={() => selectAction(actionType)}
           />
         );

@@ -72,7 +72,7 @@ export function ActiveDeploymentCard(props: ActiveDeploymentCardProps): ReactEle
             {details}
           </>
         }
-        trailing={<ElapsedText serverId={server.id} deployment={deployment} color={color} />}
+        value={<ElapsedText serverId={server.id} deployment={deployment} color={color} />}
       />
       <View style={styles.body}>
         {isStalled ? (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AgeText } from '@/components/status/time-text';
 import { AppText } from '@/components/ui/app-text';
@@ -11,6 +11,7 @@ import {
   describeEnding,
   getDeploymentTitle,
 } from '@/domain/text/detail-text';
+import { useScaledWidth } from '@/hooks/use-window-layout';
 import type { Deployment } from '@/types/deployment';
 import { joinLabels } from '@/utils/join-labels';
 
@@ -36,7 +37,7 @@ function getOutcomeIcon({ status }: Deployment): IconProps {
 export function DeploymentRow(props: DeploymentRowProps): ReactElement {
   const { serverId, deployment, isLive = false, onPress } = props;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForChevron = useScaledWidth() >= MIN_CHEVRON_WIDTH;
   const { status, commit, trigger, startedAt, finishedAt } = deployment;
   const marks = joinLabels(
     isLive && t('detail.history.live'),
@@ -48,7 +49,7 @@ export function DeploymentRow(props: DeploymentRowProps): ReactElement {
   return (
     <ListRow
       testID="deployment-row"
-      hasChevron={onPress !== undefined && width >= MIN_CHEVRON_WIDTH * fontScale}
+      hasChevron={onPress !== undefined && hasRoomForChevron}
       title={getDeploymentTitle(deployment, t)}
       leading={
         <View aria-label={iconLabel}>
@@ -67,7 +68,7 @@ export function DeploymentRow(props: DeploymentRowProps): ReactElement {
           {joinLabels(describeEnding(deployment, t), t(`detail.history.trigger.${trigger}`))}
         </>
       }
-      trailing={<AgeText serverId={serverId} timestamp={finishedAt ?? startedAt} />}
+      value={<AgeText serverId={serverId} timestamp={finishedAt ?? startedAt} />}
       onPress={onPress}
     />
   );

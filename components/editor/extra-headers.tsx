@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.sm },
   explanation: { paddingHorizontal: SPACING.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 });

@@ -47,7 +47,7 @@ export function EarlierIncidentRow({
           {joinLabels(serverName, describePreview(deployment, t), describeClosure(incident, t))}
         </>
       }
-      trailing={
+      value={
         <AgeText serverId={serverId} timestamp={deployment.finishedAt ?? deployment.startedAt} />
       }
       onPress={useOpenIncidentLog(incident)}

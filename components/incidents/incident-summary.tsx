@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
 import { describePreview } from '@/domain/text/resource-text';
 import { useDistinctName } from '@/hooks/use-resources';
+import { useIsTextLarge } from '@/hooks/use-window-layout';
 import type { IncidentGroup } from '@/types/incident';
 import { joinLabels } from '@/utils/join-labels';
 
@@ -21,6 +22,7 @@ export function IncidentSummary({ group, serverName }: IncidentSummaryProps): Re
   const { t } = useTranslation();
   const { serverId, deployment, state, cause } = group.newest;
   const name = useDistinctName({ serverId, resourceUuid: deployment.appUuid }) ?? '';
+  const isTextLarge = useIsTextLarge();
   const isOpen = state === 'open';
   const failureCount = group.incidentIds.length;
   const context = joinLabels(
@@ -30,6 +32,8 @@ export function IncidentSummary({ group, serverName }: IncidentSummaryProps): Re
     failureCount > 1 && t('incidents.failureCount', { count: failureCount }),
     cause === null && deployment.message,
   );
+  const failedAt = deployment.finishedAt ?? deployment.startedAt;
+  const age = <AgeText serverId={serverId} timestamp={failedAt} style={styles.age} />;
 
   return (
     <View style={styles.summary}>
@@ -40,7 +44,7 @@ export function IncidentSummary({ group, serverName }: IncidentSummaryProps): Re
           color={isOpen ? 'danger' : 'textSecondary'}
         />
         <View style={styles.titles}>
-          <AppText variant="rowTitle" numberOfLines={3}>
+          <AppText variant="rowTitle" numberOfLines={5}>
             {isOpen ? t(`incidents.failed.${deployment.kind}`, { name }) : name}
           </AppText>
           {context !== '' && (
@@ -48,12 +52,9 @@ export function IncidentSummary({ group, serverName }: IncidentSummaryProps): Re
               {context}
             </AppText>
           )}
+          {isTextLarge && age}
         </View>
-        <AgeText
-          serverId={serverId}
-          timestamp={deployment.finishedAt ?? deployment.startedAt}
-          style={styles.age}
-        />
+        {!isTextLarge && age}
       </View>
       {cause !== null && (
         <AppText variant="code" color={isOpen ? 'text' : 'textSecondary'} numberOfLines={4}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { BottomBar } from '@/components/ui/bottom-bar';
@@ -9,6 +9,7 @@ import { screenStyles } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SPACING } from '@/constants/theme';
 import type { LogSharing } from '@/hooks/use-log-sharing';
+import { useScaledWidth } from '@/hooks/use-window-layout';
 import type { LogState } from '@/services/log/log-state';
 
 import { MatchNavigator } from './match-navigator';
@@ -30,8 +31,7 @@ export function LogToolbar({
   onMoveToMatch,
 }: LogToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const isSingleRow = useScaledWidth() >= MIN_SINGLE_ROW_WIDTH;
   const navigator = state.query !== '' && <MatchNavigator state={state} onMove={onMoveToMatch} />;
   const isCopying = sharing.pendingAction === 'copy';
   const isExporting = sharing.pendingAction === 'export';

@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/use-colors';
 
 type HeroFrameProps = {
   children: ReactNode;
-  /** At the bottom of the screen, or after `children` when they need scrolling. */
+  /** They stay at the bottom of the screen while `children` scroll. */
   buttons: ReactNode;
 };
 
@@ -24,10 +24,13 @@ export function HeroFrame({ children, buttons }: HeroFrameProps): ReactElement {
       style={styles.fill}
     >
       <SafeAreaView style={styles.fill}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={styles.main}>{children}</View>
-          <View style={styles.buttons}>{buttons}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {children}
         </ScrollView>
+        <View style={[styles.column, styles.buttons]}>{buttons}</View>
       </SafeAreaView>
     </LinearGradient>
   );
@@ -35,14 +38,12 @@ export function HeroFrame({ children, buttons }: HeroFrameProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
+  column: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: SIZES.maxDialogWidth + 2 * SPACING.xl,
-    gap: SPACING.xl,
-    padding: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
   },
-  main: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
-  buttons: { gap: SPACING.sm },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingVertical: SPACING.xl },
+  buttons: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -45,7 +45,7 @@ export const ResourceRow = memo(function ResourceRow({
           leading={
             <IconTile name={icon} tone={tone} isSpinning={deployment?.status === 'in_progress'} />
           }
-          trailing={deployment ? <ElapsedText serverId={serverId} deployment={deployment} /> : age}
+          value={deployment ? <ElapsedText serverId={serverId} deployment={deployment} /> : age}
           accessory={<FavouriteButton resource={resource} variant="plain" />}
           onPress={() => navigation.navigate('ResourceDetail', { serverId, resourceUuid })}
         />

@@ -3,51 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
-import { Icon, type IconName } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon';
 import { SectionLabel } from '@/components/ui/section-label';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { SPACING } from '@/constants/theme';
 import { CHANNEL_PREFERENCES } from '@/domain/notifications/plan-notifications';
 import { useAppState } from '@/hooks/use-app-state';
 import { useClock } from '@/hooks/use-clock';
-import { useColors } from '@/hooks/use-colors';
 import { useLocale } from '@/hooks/use-locale';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useServices } from '@/hooks/use-services';
 import type { NotificationChannel } from '@/types/adapters/notifications';
 import { formatClockTime } from '@/utils/format-time';
 
-type PermissionRowProps = {
-  permission: 'denied' | 'undetermined';
-  onGrant: () => void;
-};
+import { PermissionRow } from './permission-row';
 
 const TOGGLES: { channel: NotificationChannel; icon: IconName }[] = [
   { channel: 'finished', icon: 'checkmark-circle-outline' },
   { channel: 'failed', icon: 'close-circle-outline' },
   { channel: 'health', icon: 'pulse-outline' },
 ];
-
-function PermissionRow({ permission, onGrant }: PermissionRowProps): ReactElement {
-  const { t } = useTranslation();
-  const backgroundColor = useColors().warningSurface;
-  return (
-    <View style={[styles.permissionRow, { backgroundColor }]}>
-      <Icon name="notifications-off-outline" size={18} color="warning" />
-      <AppText variant="secondaryStrong" color="warning" style={styles.permissionText}>
-        {t(`notifications.permission.${permission}`)}
-      </AppText>
-      <Button
-        variant="onTint"
-        size="compact"
-        label={t('notifications.permission.grant')}
-        onPress={onGrant}
-      />
-    </View>
-  );
-}
 
 /** The lines that say when notifications can arrive. */
 function useDeliveryNotes(): string[] {
@@ -109,13 +85,5 @@ export function NotificationSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  permissionRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.rowInset,
-    paddingVertical: SPACING.sm,
-  },
-  permissionText: { flex: 1 },
   notes: { gap: SPACING.xxs, paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
 });

@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorName, MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
 };
+
+const TITLE_VARIANTS: TextVariant[] = ['hero', 'title', 'heading'];
 
 export function AppText({
   variant = 'body',
@@ -16,9 +24,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const maxScale = TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxScale}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsTextLarge } from '@/hooks/use-window-layout';
 import type { LabelledAction } from '@/types/labelled-action';
 
 import { AppText } from './app-text';
@@ -19,7 +20,7 @@ type BannerProps = {
 
 const ICON_SIZE = 18;
 
-/** A short banner has its action beside the title. One with a message has it below. */
+/** A short banner has its action beside the title. A message or large text moves it below. */
 export function Banner({
   icon,
   title,
@@ -29,7 +30,9 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
-  const inlineAction = message === undefined ? action : undefined;
+  const isTextLarge = useIsTextLarge();
+  const hasDetails = message !== undefined || (isTextLarge && action !== undefined);
+  const inlineAction = hasDetails ? undefined : action;
   return (
     <View
       role="alert"
@@ -43,11 +46,13 @@ export function Banner({
             {title}
           </AppText>
         </View>
-        {message !== undefined && (
+        {hasDetails && (
           <View style={styles.details}>
-            <AppText variant="secondary" color={foreground}>
-              {message}
-            </AppText>
+            {message !== undefined && (
+              <AppText variant="secondary" color={foreground}>
+                {message}
+              </AppText>
+            )}
             {action && <Button variant="onTint" size="compact" style={styles.action} {...action} />}
           </View>
         )}
@@ -71,6 +76,6 @@ const styles = StyleSheet.create({
   textBesideAction: { paddingRight: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
-  details: { gap: SPACING.sm, paddingLeft: ICON_SIZE + SPACING.sm },
-  action: { alignSelf: 'flex-start' },
+  details: { paddingLeft: ICON_SIZE + SPACING.sm },
+  action: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 });

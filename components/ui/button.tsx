@@ -80,7 +80,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', paddingVertical: SPACING.sm, overflow: 'hidden' },
+  button: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: SPACING.sm,
+    overflow: 'hidden',
+  },
   regular: { minHeight: 52, paddingHorizontal: SPACING.lg, borderRadius: RADII.button },
   compact: {
     minHeight: SIZES.touchTarget,

@@ -39,7 +39,7 @@ export function Chip({
       <AppText
         variant={variant}
         color={foreground}
-        numberOfLines={1}
+        numberOfLines={2}
         aria-label={accessibilityLabel}
         style={styles.label}
       >

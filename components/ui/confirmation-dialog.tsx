@@ -6,6 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
+import { useIsHeightCompact } from '@/hooks/use-window-layout';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -45,6 +46,7 @@ export function ConfirmationDialog({
   const { t } = useTranslation();
   const colors = useColors();
   const { haptics } = useServices().adapters;
+  const isHeightCompact = useIsHeightCompact();
   const hasConfirmed = useRef(false);
 
   function confirmOnce(): void {
@@ -65,7 +67,9 @@ export function ConfirmationDialog({
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.summary}>
-            <IconTile name={icon} tone={isDestructive ? 'danger' : 'accent'} shape="disc" />
+            {!isHeightCompact && (
+              <IconTile name={icon} tone={isDestructive ? 'danger' : 'accent'} shape="disc" />
+            )}
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
@@ -74,21 +78,21 @@ export function ConfirmationDialog({
             </AppText>
           </View>
           {children}
-          <View style={styles.buttons}>
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={onCancel}
-              style={styles.button}
-            />
-            <Button
-              variant={isDestructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              onPress={confirmOnce}
-              style={styles.button}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onCancel}
+            style={styles.button}
+          />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={confirmOnce}
+            style={styles.button}
+          />
+        </View>
       </Animated.View>
     </Overlay>
   );
@@ -99,15 +103,21 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: SIZES.maxDialogWidth,
-    maxHeight: '85%',
+    maxHeight: '90%',
     borderRadius: RADII.dialog,
     borderWidth: SIZES.border,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
   summary: { alignItems: 'center', gap: SPACING.sm },
   title: { alignSelf: 'stretch', marginTop: SPACING.sm, textAlign: 'center' },
   message: { alignSelf: 'stretch', textAlign: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    paddingTop: SPACING.md,
+  },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

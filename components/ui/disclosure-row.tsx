@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useIsTextLarge } from '@/hooks/use-window-layout';
+
 import { AppText } from './app-text';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -15,11 +17,12 @@ type DisclosureRowProps = {
 
 /** A row that opens a screen, a sheet or a section. */
 export function DisclosureRow({ title, value, icon, onPress }: DisclosureRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
       title={title}
-      leading={icon && <IconTile name={icon} />}
-      trailing={value !== undefined && <AppText color="textSecondary">{value}</AppText>}
+      leading={icon && !isTextLarge && <IconTile name={icon} />}
+      value={value !== undefined && <AppText color="textSecondary">{value}</AppText>}
       hasChevron
       onPress={onPress}
     />

@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsTextLarge } from '@/hooks/use-window-layout';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -15,6 +16,9 @@ type ListRowProps = Pick<
   /** Text, which can contain nested `AppText`. */
   subtitle?: ReactNode;
   leading?: ReactNode;
+  /** A short text element after the title. Large text moves it below the subtitle. */
+  value?: ReactNode;
+  /** An icon or a switch. */
   trailing?: ReactNode;
   /** A control of its own, such as a star. It sits beside the pressable area, not inside it. */
   accessory?: ReactNode;
@@ -28,6 +32,7 @@ export function ListRow({
   title,
   subtitle,
   leading,
+  value,
   trailing,
   accessory,
   hasChevron = false,
@@ -36,12 +41,13 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const mainStyle = [styles.main, accessory !== undefined && styles.mainBesideAccessory];
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant={titleVariant} numberOfLines={2}>
+        <AppText variant={titleVariant} numberOfLines={isTextLarge ? undefined : 2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -49,7 +55,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isTextLarge && value}
       </View>
+      {!isTextLarge && value}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={17} color="textTertiary" />}
     </>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { useIsHeightCompact } from '@/hooks/use-window-layout';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -27,16 +28,14 @@ type ScreenHeaderProps = {
   actions?: ReactNode;
 };
 
-/** A phone in landscape is lower, and its keyboard leaves room for only a field and a toolbar. */
-const MIN_HEIGHT_WITH_KEYBOARD = 500;
-
 /** The header of a pushed screen, with its Back button. */
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const isHeightCompact = useIsHeightCompact();
   const isKeyboardVisible = useIsKeyboardVisible();
-  if (isKeyboardVisible && height < MIN_HEIGHT_WITH_KEYBOARD) return null;
+  // The space above the keyboard then holds only the focused field and the bottom bar.
+  if (isKeyboardVisible && isHeightCompact) return null;
   return (
     <HeaderBar>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />

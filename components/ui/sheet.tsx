@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

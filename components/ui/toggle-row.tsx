@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { RADII, SPRING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
+import { useIsTextLarge } from '@/hooks/use-window-layout';
 
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -27,6 +28,7 @@ const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 export function ToggleRow({ title, subtitle, icon, isOn, onChange }: ToggleRowProps): ReactElement {
   const colors = useColors();
   const { haptics } = useServices().adapters;
+  const isTextLarge = useIsTextLarge();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING) }],
   }));
@@ -44,7 +46,7 @@ export function ToggleRow({ title, subtitle, icon, isOn, onChange }: ToggleRowPr
       aria-checked={isOn}
       title={title}
       subtitle={subtitle}
-      leading={icon && <IconTile name={icon} />}
+      leading={icon && !isTextLarge && <IconTile name={icon} />}
       trailing={
         <View
           style={[styles.track, { backgroundColor: isOn ? colors.primaryEnd : colors.neutralFill }]}

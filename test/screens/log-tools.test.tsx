@@ -83,6 +83,14 @@ it('copies all of a line that is too long to draw', async () => {
   expect(device.copiedTexts).toEqual([`${line}\n`]);
 });
 
+it("copies one line through the screen reader's action", async () => {
+  const { device } = await renderEntries();
+  const nativeEvent = { actionName: 'longpress' };
+  fireEvent(screen.getByText('Starting'), 'accessibilityAction', { nativeEvent });
+  await advanceTime();
+  expect(device.copiedTexts).toEqual(['Starting']);
+});
+
 it('copies one line on a long press', async () => {
   const { device } = await renderEntries();
   fireEvent(screen.getByText('Starting'), 'longPress');
