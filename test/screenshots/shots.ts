@@ -10,6 +10,8 @@ import {
   pressText,
   scrollBy,
   type Step,
+  waitForLog,
+  waitForLogScroll,
 } from './steps';
 
 export interface Shot {
@@ -67,8 +69,7 @@ const PLAIN_SCENARIOS = [
     'service',
     'database',
   ],
-  ...['log-failed', 'log-finished', 'log-streaming', 'log-queued', 'log-without-cause'],
-  ...['log-without-permission', 'log-loading', 'log-too-large', 'log-not-found'],
+  ...['log-queued', 'log-without-permission', 'log-loading', 'log-too-large', 'log-not-found'],
   ...['settings-permission-undetermined', 'settings-permission-denied', 'settings-synced'],
 ];
 
@@ -145,6 +146,10 @@ export const SHOTS = [
   createShot('rollback-empty', 'app-first-deployment', pressButton('actions.label.rollBack')),
   createShot('rollback-unsupported', 'app-on-coolify-4.1', pressButton('actions.label.rollBack')),
 
+  ...['log-failed', 'log-finished', 'log-without-cause'].map((scenario) =>
+    createShot(scenario, scenario, waitForLogScroll),
+  ),
+  createShot('log-streaming', 'log-streaming', waitForLog),
   createShot('log-matches', 'log-failed', fillField('log.search.label', 'error')),
   createShot('log-no-match', 'log-failed', fillField('log.search.label', 'segfault')),
   createShot('log-options', 'log-finished', pressButton('log.menu.title')),
@@ -157,16 +162,18 @@ export const SHOTS = [
   createShot(
     'log-reconnecting',
     'log-streaming',
+    waitForLog,
     changeServer(
       () => globalThis.pierlight.fakeCoolify.setFault(() => ({ type: 'networkError' })),
       'log.reconnecting',
     ),
   ),
-  createShot('runtime-log', 'app-running', pressButton('detail.more.runtimeLog')),
+  createShot('runtime-log', 'app-running', pressButton('detail.more.runtimeLog'), waitForLogScroll),
   createShot(
     'runtime-log-exited',
     'app-running',
     pressButton('detail.more.runtimeLog'),
+    waitForLogScroll,
     changeServer(
       () => globalThis.pierlight.fakeCoolify.setStatus('docs', 'exited'),
       'log.notRunning.exitedTitle',

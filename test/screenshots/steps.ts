@@ -40,6 +40,14 @@ export function changeServer(change: () => void, expectedKey): Step {
   };
 }
 
+export const waitForLog: Step = (page) => page.getByTestId('log-list').waitFor();
+
+/** A log that is longer than the screen opens at its end, or at its likely cause. */
+export const waitForLogScroll: Step = async (page) => {
+  const list = await page.getByTestId('log-list').elementHandle();
+  await page.waitForFunction((element) => element.scrollTop > 0, list);
+};
+
 export function openTab(key): Step {
   return (page, t) => page.getByLabel(t(key)).first().click();
 }
