@@ -19,8 +19,7 @@ export interface AppRefreshPlan {
 }
 
 type HistoryCheck =
-  | { status: 'checked'; history: HistoryRead | null }
-  | { status: 'postponed' }
+  | { status: 'checked' | 'postponed'; history?: HistoryRead | null }
   | { status: 'failed'; problem: ServerProblem };
 
 /** Null when it cannot be read now. It then stays tracked, unless it can never be read. */
@@ -46,16 +45,21 @@ async function readNewRows(cycle: PollCycle, appUuid: string): Promise<HistoryCh
   const cursor = cycle.getMonitor().cursors[appUuid];
   if (!cursor) return { status: 'postponed' };
 
+  // A resumed read shows the history as it was when the read began, so a check is still due.
+  if (cycle.memory.historyProgress.has(appUuid)) {
+    return { status: 'postponed', history: await readHistory(cycle, appUuid, cursor, null) };
+  }
+
   let count: number | null = null;
-  if (cursor.deploymentCount !== null && !cycle.memory.historyProgress.has(appUuid)) {
+  if (cursor.deploymentCount !== null) {
     count = await cycle.request((client) => client.countDeployments(appUuid));
     const mayHaveNewRows =
       count !== cursor.deploymentCount ||
       (count > 0 && mayCleanupHideDeployments(cursor, cycle.getStartTimeMs()));
-    if (!mayHaveNewRows) return { status: 'checked', history: null };
+    if (!mayHaveNewRows) return { status: 'checked' };
   }
   const history = await readHistory(cycle, appUuid, cursor, count);
-  return history ? { status: 'checked', history } : { status: 'postponed' };
+  return { status: history ? 'checked' : 'postponed', history };
 }
 
 async function checkHistory(cycle: PollCycle, appUuid: string): Promise<HistoryCheck> {
@@ -66,7 +70,7 @@ async function checkHistory(cycle: PollCycle, appUuid: string): Promise<HistoryC
     if (isDeleted) cycle.memory.outdatedKinds.add('application');
     // Waiting would not help, so these neither block the app's health changes nor raise a banner.
     if (isDeleted || hasErrorKind(error, 'forbidden', 'missingAbility'))
-      return { status: 'checked', history: null };
+      return { status: 'checked' };
     // An interrupted check is not recorded, so the app keeps its position in the queue.
     if (cycle.isInterrupted()) return { status: 'postponed' };
     return { status: 'failed', problem: toServerProblem(error) };
@@ -90,7 +94,7 @@ export async function readAppDeployments(
   const check: HistoryCheck = checksHistory
     ? await checkHistory(cycle, appUuid)
     : { status: 'postponed' };
-  const history = check.status === 'checked' ? check.history : null;
+  const history = check.status === 'failed' ? null : (check.history ?? null);
   const observationsByUuid = new Map(
     [...tracked, ...(history?.observations ?? [])].map((item) => [item.deployment.uuid, item]),
   );

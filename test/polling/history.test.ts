@@ -111,6 +111,20 @@ describe('the cleanup at midnight', () => {
     expect(watch.getIncidentStates()).toEqual(['open']);
   });
 
+  it('hides no deployment when it runs while a read is interrupted', async () => {
+    const watch = await watchAppWithHistory(61 * DAY_MS);
+    for (let index = 0; index < 5; index += 1) runDeployment(watch.fake, 'app-0', 'cancelled');
+    watch.fake.setFault(({ query }) => (query.skip === '5' ? { type: 'badGateway' } : null));
+    await watch.poll();
+    watch.fake.setFault(null);
+    runDeployment(watch.fake, 'app-0', 'failed');
+    watch.fake.pruneHistory();
+    await watch.poll(DAY_MS);
+    await watch.poll();
+
+    expect(watch.getIncidentStates()).toEqual(['open']);
+  });
+
   it('costs two rows per app', async () => {
     const watch = await watchAppWithHistory();
     await watch.poll(12 * HOUR_MS - 5 * MINUTE_MS);
