@@ -64,7 +64,6 @@ export function LogToolbar({
         <SearchField
           aria-label={t('log.search.label')}
           placeholder={t('log.search.label')}
-          selectTextOnFocus
           value={state.query}
           onChangeText={onChangeQuery}
         >
