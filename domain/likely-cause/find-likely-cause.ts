@@ -1,11 +1,11 @@
 import type { LikelyCause, LogEntry, LogEntryList } from '@/types/log';
 import type { SlicedTask } from '@/utils/run-in-slices';
 
-import { stripEscapeSequencesInSteps } from '../escape-sequences';
 import { findStepCause } from './command-output';
 import { findFailureBlockCause, opensFailureBlock } from './failure-block';
 import { findHealthCheckCause, reportsUnhealthyContainer } from './health-check';
 import { findLastIndex, readLines, type LogLine } from './log-lines';
+import { stripEscapeSequencesInSteps } from '../redaction/escape-sequences';
 
 /** A report is at most its opening entry, its message and the stderr of a command. */
 const MAX_REPORT_ENTRY_COUNT = 3;

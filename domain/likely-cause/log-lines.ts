@@ -1,7 +1,7 @@
 import type { LikelyCause, LogEntryList } from '@/types/log';
 import type { SlicedTask } from '@/utils/run-in-slices';
 
-import { stripEscapeSequences } from '../escape-sequences';
+import { stripEscapeSequences } from '../redaction/escape-sequences';
 
 /** A candidate for the likely cause. `text` keeps its indentation and escape sequences. */
 export type LogLine = LikelyCause;

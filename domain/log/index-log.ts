@@ -1,8 +1,8 @@
 import type { LogEntry } from '@/types/log';
 import type { SlicedTask } from '@/utils/run-in-slices';
 
-import { createRedactor, readRedactedOutputInSteps } from '../redaction';
 import { cacheSegmentLines, type LogDocument, toOutputList } from './log-document';
+import { createRedactor, readRedactedOutputInSteps } from '../redaction/redaction';
 
 /** A failure block repeats the whole build output in one entry, so entries are split further. */
 const MAX_SEGMENT_LINE_COUNT = 100;

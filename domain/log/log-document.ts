@@ -1,8 +1,8 @@
 import type { LogEntry } from '@/types/log';
 import { findPartitionIndex } from '@/utils/find-partition-index';
 
-import type { OutputList } from '../private-keys';
-import { readRedactedOutput, type Redactor } from '../redaction';
+import type { OutputList } from '../redaction/private-keys';
+import { readRedactedOutput, type Redactor } from '../redaction/redaction';
 
 /** Consecutive lines of one entry's output or command. It is the unit of redaction. */
 export interface LogSegment extends Pick<LogEntry, 'command' | 'timestamp'> {

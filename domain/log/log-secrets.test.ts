@@ -8,7 +8,11 @@ import { runInSlices } from '@/utils/run-in-slices';
 import { findCauseRow } from './log-cause';
 import { searchLog } from './log-search';
 import { formatLogText } from './log-text';
-import { createRedactor, readRedactedOutput, readRedactedOutputInSteps } from '../redaction';
+import {
+  createRedactor,
+  readRedactedOutput,
+  readRedactedOutputInSteps,
+} from '../redaction/redaction';
 
 const KEY_BODY = createKeyBody(60);
 const SECRET_TEXTS = [

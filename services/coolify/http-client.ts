@@ -2,7 +2,7 @@ import axios, { type AxiosInstance } from 'axios';
 
 import { MAX_SUMMARY_LENGTH } from '@/constants/limits';
 import { listSecrets } from '@/domain/credentials';
-import { createRedactor } from '@/domain/redaction';
+import { createRedactor } from '@/domain/redaction/redaction';
 import type { Fetch } from '@/types/adapters/network';
 import type { Credentials } from '@/types/server';
 import type { ResponseMetadata } from '@/types/server-client';

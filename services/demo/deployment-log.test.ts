@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
-import { findDeploymentPhase } from '@/domain/deployment-phase';
+import { findDeploymentPhase } from '@/domain/deployments/deployment-phase';
 import { findLikelyCause } from '@/domain/likely-cause/find-likely-cause';
 import { createLogEntries } from '@/test/support/log-entries';
 import { runInSlices } from '@/utils/run-in-slices';

@@ -1,6 +1,6 @@
 import { LOG_COMPLETION_DELAY_MS } from '@/constants/polling';
 import { SECOND_MS } from '@/constants/time';
-import { findDeploymentPhase } from '@/domain/deployment-phase';
+import { findDeploymentPhase } from '@/domain/deployments/deployment-phase';
 import { isActiveDeployment } from '@/domain/deployments/deployments';
 import { isCauseDecidedBy } from '@/domain/likely-cause/find-likely-cause';
 import { indexLog } from '@/domain/log/index-log';

@@ -1,8 +1,8 @@
 import { MAX_SUMMARY_LENGTH } from '@/constants/limits';
 import { LOG_COMPLETION_DELAY_MS } from '@/constants/polling';
-import { findDeploymentPhase } from '@/domain/deployment-phase';
+import { findDeploymentPhase } from '@/domain/deployments/deployment-phase';
 import { findLikelyCause } from '@/domain/likely-cause/find-likely-cause';
-import { createRedactor } from '@/domain/redaction';
+import { createRedactor } from '@/domain/redaction/redaction';
 import { hasErrorKind } from '@/domain/server-problems';
 import type { DeploymentObservation } from '@/types/deployment';
 import type { DeploymentWithLog } from '@/types/server-client';
