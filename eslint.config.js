@@ -16,12 +16,12 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
         },

@@ -1,9 +1,10 @@
 import '@/desktop/renderer/covered-screens.css';
 
-import { AppRoot } from '@/app/app-root';
-import { createServices } from '@/services/create-services';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+
+import { AppRoot } from '@/app/app-root';
+import { createServices } from '@/services/create-services';
 
 import { createFakeCoolify } from './fake-coolify/fake-coolify';
 import { NotificationBanner } from './notification-banner';

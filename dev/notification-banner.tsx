@@ -1,12 +1,13 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
 import { NotificationCard } from '@/components/notifications/notification-card';
 import { screenStyles } from '@/components/ui/screen';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { SPACING } from '@/constants/theme';
 import { SECOND_MS } from '@/constants/time';
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import type { RecordingNotificationScheduler } from './stand-ins/recording-notification-scheduler';
 

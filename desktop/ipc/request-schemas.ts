@@ -1,5 +1,6 @@
-import { MAX_RESPONSE_BYTES } from '@/constants/limits';
 import { z } from 'zod';
+
+import { MAX_RESPONSE_BYTES } from '@/constants/limits';
 
 const MAX_LABEL_LENGTH = 256;
 const MAX_TEXT_LENGTH = 64 * 1024;

@@ -1,6 +1,7 @@
+import type { z } from 'zod';
+
 import type { NotificationPermission, NotificationTarget } from '@/types/adapters/notifications';
 import type { SyncChangeReason } from '@/types/adapters/sync';
-import type { z } from 'zod';
 
 import type { REQUEST_SCHEMAS } from './request-schemas';
 

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { MAX_RESPONSE_BYTES } from '@/constants/limits';
 import type { FakeFetch } from '@/dev/fake-coolify/transport';
-import { randomUUID } from 'node:crypto';
 
 import { createHttpClient } from './http-client';
 import { getLastResult } from '../test/fake-electron';

@@ -1,6 +1,7 @@
-import type { LoginItem } from '@/types/adapters/system';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
+import type { LoginItem } from '@/types/adapters/system';
 
 import type { ElectronApi } from './electron-api';
 import type { Environment } from './environment';

@@ -1,6 +1,7 @@
-import { desktop as germanText } from '@/locales/de/desktop';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+
+import { desktop as germanText } from '@/locales/de/desktop';
 
 import { REQUEST_SCHEMAS } from '../ipc/request-schemas';
 import { getLastResult } from '../test/fake-electron';

@@ -1,6 +1,7 @@
-import { desktop as englishText } from '@/locales/en/desktop';
 import type { Rectangle } from 'electron';
 import path from 'node:path';
+
+import { desktop as englishText } from '@/locales/en/desktop';
 
 import type { ContextMenuTarget, ElectronApi, Menu } from './electron-api';
 import { getIconMenu, getTextMenu, MACOS_APPLICATION_MENU, type MenuActions } from './menus';

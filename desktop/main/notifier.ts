@@ -1,5 +1,6 @@
-import type { NotificationPermission, NotificationTarget } from '@/types/adapters/notifications';
 import { createHash } from 'node:crypto';
+
+import type { NotificationPermission, NotificationTarget } from '@/types/adapters/notifications';
 
 import type { ElectronApi, Notification } from './electron-api';
 import type { Payload } from '../ipc/types';

@@ -1,5 +1,6 @@
-import { COLORS } from '@/constants/theme';
 import path from 'node:path';
+
+import { COLORS } from '@/constants/theme';
 
 import type { BrowserWindow, ElectronApi } from './electron-api';
 import { POPOVER_SIZE } from './popover-bounds';

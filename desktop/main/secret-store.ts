@@ -1,7 +1,8 @@
-import type { SecretStore } from '@/types/adapters/storage';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
+
+import type { SecretStore } from '@/types/adapters/storage';
 
 import type { ElectronApi } from './electron-api';
 

@@ -1,6 +1,7 @@
+import path from 'node:path';
+
 import { SECOND_MS } from '@/constants/time';
 import { buildLink } from '@/domain/links';
-import path from 'node:path';
 
 import type { ElectronApi } from './electron-api';
 import type { Environment } from './environment';

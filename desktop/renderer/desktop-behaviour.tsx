@@ -1,6 +1,7 @@
+import type { ReactElement } from 'react';
+
 import { RADII, type ThemeColors } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { ReactElement } from 'react';
 
 import type { ShellConnection } from './shell-connection';
 import { useKeyboardShortcuts } from './use-keyboard-shortcuts';

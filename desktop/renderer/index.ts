@@ -1,12 +1,13 @@
 import './configure-zod';
 import './covered-screens.css';
 
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
 import { createDeviceInfo } from '@/adapters/device-info';
 import { createKeyValueStore } from '@/adapters/key-value-store';
 import { AppRoot } from '@/app/app-root';
 import { createServices } from '@/services/create-services';
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
 import { DesktopBehaviour } from './desktop-behaviour';
 import { overrideKeychainAdvice } from './keychain-advice';

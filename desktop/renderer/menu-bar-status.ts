@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import { countByUrgency } from '@/domain/resources/urgency';
 import { isStale } from '@/domain/staleness';
 import { describeProblem } from '@/domain/text/problem-text';
@@ -6,7 +8,6 @@ import type { AppState } from '@/store/app-store';
 import { selectPollStatus, selectResources, selectServers } from '@/store/selectors';
 import type { Server } from '@/types/server';
 import { joinLabels } from '@/utils/join-labels';
-import type { TFunction } from 'i18next';
 
 import type { MenuBarIcon, MenuBarStatus } from '../ipc/types';
 

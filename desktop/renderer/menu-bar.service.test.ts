@@ -1,6 +1,7 @@
+import path from 'node:path';
+
 import { MINUTE_MS } from '@/constants/time';
 import { addServer } from '@/test/support/test-device';
-import path from 'node:path';
 
 import { watchMenuBar } from './menu-bar.service';
 import { startTestRenderer, startTestShell } from '../test/test-shell';

@@ -1,7 +1,8 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { SECOND_MS } from '@/constants/time';
 import type { Services } from '@/services/create-services';
 import { selectServers } from '@/store/selectors';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { getMenuBarStatus } from './menu-bar-status';
 import type { ShellConnection } from './shell-connection';

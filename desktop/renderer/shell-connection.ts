@@ -1,8 +1,9 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { createEventQueue } from '@/adapters/event-queue';
 import type { NotificationTarget } from '@/types/adapters/notifications';
 import type { SyncChangeReason } from '@/types/adapters/sync';
 import type { Unsubscribe } from '@/types/adapters/system';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Bridge } from '../ipc/types';
 

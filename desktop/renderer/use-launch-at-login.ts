@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
+
 import { useAppState } from '@/hooks/use-app-state';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
-import { useEffect } from 'react';
 
 /** Applies the preference to the system at launch, and whenever Settings or a sync changes it. */
 export function useLaunchAtLogin(): void {

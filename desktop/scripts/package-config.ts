@@ -1,6 +1,7 @@
+import type { Configuration, MacConfiguration } from 'electron-builder';
+
 import nativeText from '@/locales/native/en.json';
 import { version } from '@/package.json';
-import type { Configuration, MacConfiguration } from 'electron-builder';
 
 import { APP_ID, LINK_SCHEME } from '../identifiers';
 

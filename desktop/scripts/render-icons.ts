@@ -1,8 +1,9 @@
 /** Renders desktop/assets from assets/logo.svg. Needs `rsvg-convert`. */
-import { COLORS } from '@/constants/theme';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { COLORS } from '@/constants/theme';
 
 import type { MenuBarIcon } from '../ipc/types';
 

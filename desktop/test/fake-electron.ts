@@ -1,7 +1,8 @@
-import type { FakeFetch } from '@/dev/fake-coolify/transport';
 import type { MenuItemConstructorOptions, SaveDialogOptions, Settings } from 'electron';
 import { EventEmitter } from 'node:events';
 import path from 'node:path';
+
+import type { FakeFetch } from '@/dev/fake-coolify/transport';
 
 import { FakeClientRequest } from './fake-net';
 import { createFakeSafeStorage } from './fake-safe-storage';

@@ -1,6 +1,7 @@
-import type { FakeFetch } from '@/dev/fake-coolify/transport';
 import type { ClientRequestConstructorOptions } from 'electron';
 import { EventEmitter } from 'node:events';
+
+import type { FakeFetch } from '@/dev/fake-coolify/transport';
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { createEventQueue } from '@/adapters/event-queue';
 import type {
   LocalNotification,
@@ -6,7 +8,6 @@ import type {
   NotificationScheduler,
   NotificationTarget,
 } from '@/types/adapters/notifications';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface NotificationRecord {
   /** The notifications that were scheduled with permission, oldest first. */
