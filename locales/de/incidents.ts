@@ -14,7 +14,7 @@ export const incidents: typeof english = {
   },
   sinceFixed: 'Fehlgeschlagen, inzwischen behoben',
   failureCount: '{{count}} Fehlschläge',
-  viewLog: 'Log öffnen',
+  viewLog: 'Log',
   redeploy: 'Deployen',
   dismiss: 'Ausblenden',
   fixedAfter: 'Nach {{duration}} behoben',
