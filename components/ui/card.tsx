@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
   divider: { height: SIZES.border },
   segment: { borderWidth: SIZES.border, borderTopWidth: 0, overflow: 'hidden' },
   firstSegment: {
+    // As high as the other rows: FlashList can ignore a one-point difference, and leave a gap.
+    marginTop: -SIZES.border,
     borderTopWidth: SIZES.border,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
