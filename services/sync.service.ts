@@ -1,5 +1,4 @@
 import isEqual from 'fast-deep-equal';
-import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEMO_SERVERS } from '@/constants/demo';
@@ -12,6 +11,7 @@ import { watchState } from '@/store/watch-state';
 import type { Adapters } from '@/types/adapters/adapters';
 import type { SyncChangeReason } from '@/types/adapters/sync';
 import { type SyncRecord, type SyncRecords, syncRecordSchema } from '@/types/sync-record';
+import { coalesceCalls } from '@/utils/coalesce-calls';
 
 /** iCloud's limit, in bytes. Coolify's uuids are ASCII. */
 const MAX_KEY_LENGTH = 64;
@@ -60,7 +60,9 @@ export function createSyncService(
   { syncStore, lifecycle }: Pick<Adapters, 'syncStore' | 'lifecycle'>,
 ): SyncService {
   const status = createStore<SyncStatus>(() => ({ isAvailable: false, isOverQuota: false }));
-  const enqueueExchange = pLimit(1);
+  const requestExchange = coalesceCalls(() =>
+    exchangeRecords().catch(() => status.setState({ isAvailable: false })),
+  );
 
   function applyMergedRecords(merged: SyncRecords): void {
     const { savedServers, device } = store.getState();
@@ -91,10 +93,6 @@ export function createSyncService(
     await uploadDifferences(merged, remote);
   }
 
-  function requestExchange(): void {
-    enqueueExchange(exchangeRecords).catch(() => status.setState({ isAvailable: false }));
-  }
-
   function handleExternalChange(reason: SyncChangeReason): void {
     status.setState({ isOverQuota: reason === 'quotaViolation' });
     // Uploading again would only be refused again.
@@ -103,7 +101,7 @@ export function createSyncService(
     if (reason === 'accountChange' && hasLocalRecords) {
       updateDeviceState(store, { isSyncPaused: true });
     }
-    requestExchange();
+    void requestExchange();
   }
 
   return {
@@ -111,7 +109,7 @@ export function createSyncService(
     watchChanges() {
       syncStore.onExternalChange(handleExternalChange);
       lifecycle.onForegroundChange((isInForeground) => {
-        if (isInForeground) requestExchange();
+        if (isInForeground) void requestExchange();
       });
       watchState(store, (state) => [state.syncRecords, state.device.isSyncPaused], requestExchange);
     },

@@ -1,9 +1,8 @@
-import pLimit from 'p-limit';
-
 import type { AppState, AppStore } from '@/store/app-store';
 import { selectActiveServer, selectPollStatus, selectServers } from '@/store/selectors';
 import { watchState } from '@/store/watch-state';
 import type { Adapters } from '@/types/adapters/adapters';
+import { coalesceCalls } from '@/utils/coalesce-calls';
 
 import type { LocaleService } from '../locale.service';
 
@@ -34,15 +33,13 @@ export function createSurfaceUpdater(
   { adapters, store, locale }: SurfaceDependencies,
   update: () => Promise<void>,
 ): SurfaceService {
-  const enqueue = pLimit(1);
+  const runUpdate = coalesceCalls(() =>
+    update().catch((error: unknown) => console.warn(`${update.name} failed.`, error)),
+  );
   let lastUpdate = Promise.resolve();
 
   function requestUpdate(): void {
-    // A call that is still waiting will read the newer state.
-    if (enqueue.pendingCount > 0) return;
-    lastUpdate = enqueue(update).catch((error: unknown) =>
-      console.warn(`${update.name} failed.`, error),
-    );
+    lastUpdate = runUpdate();
   }
 
   return {
