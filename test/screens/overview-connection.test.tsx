@@ -1,23 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import * as statusText from '@/components/overview/resource-status-text';
-import { createFakeCoolify } from '@/dev/fake-coolify/fake-coolify';
 
 import { installFakeClock } from '../support/fake-clock';
 import { advanceTime, pressButton, renderApp, renderAppWithServer } from '../support/render-app';
 import { addServer, createTestDevice, launchServices } from '../support/test-device';
+import { createFakeWithApps } from '../support/watch-server';
 
 installFakeClock();
 afterEach(() => jest.restoreAllMocks());
 
-function createFakeWithApp() {
-  const fake = createFakeCoolify();
-  fake.addApp({ name: 'storefront' });
-  return fake;
-}
-
 async function saveServerWithFault(fault, { hasSnapshot }) {
-  const fake = createFakeWithApp();
+  const fake = createFakeWithApps('storefront');
   const device = createTestDevice([fake]);
   if (!hasSnapshot) fake.setFault(() => ({ type: 'networkError' }));
   await addServer(await launchServices(device), fake);
@@ -26,7 +20,7 @@ async function saveServerWithFault(fault, { hasSnapshot }) {
 }
 
 async function renderOffline() {
-  const rendered = await renderAppWithServer(createFakeWithApp());
+  const rendered = await renderAppWithServer(createFakeWithApps('storefront'));
   rendered.fake.setFault(() => ({ type: 'networkError' }));
   await advanceTime(30_000);
   return rendered;
@@ -102,7 +96,7 @@ describe('offline', () => {
 
 describe('refusals', () => {
   it('leads from a rejected token to the server editor', async () => {
-    const { fake } = await renderAppWithServer(createFakeWithApp());
+    const { fake } = await renderAppWithServer(createFakeWithApps('storefront'));
     fake.revokeToken();
     await advanceTime(30_000);
     expect(screen.getByText('Token rejected')).toBeOnTheScreen();
@@ -113,7 +107,7 @@ describe('refusals', () => {
   });
 
   it('says when checks resume after the rate limit', async () => {
-    const { fake } = await renderAppWithServer(createFakeWithApp());
+    const { fake } = await renderAppWithServer(createFakeWithApps('storefront'));
     fake.failNextRequest({ type: 'rateLimited' });
 
     await advanceTime(30_000);
@@ -123,7 +117,7 @@ describe('refusals', () => {
 });
 
 it('says when the device cannot store a change', async () => {
-  const { device } = await renderAppWithServer(createFakeWithApp());
+  const { device } = await renderAppWithServer(createFakeWithApps('storefront'));
   jest.spyOn(device.adapters.keyValueStore, 'setItem').mockRejectedValue(new Error('disk full'));
 
   await pressButton('Add storefront to favourites');
@@ -133,7 +127,7 @@ it('says when the device cannot store a change', async () => {
 
 it('renders no row again after a poll in which nothing changed', async () => {
   const renderStatus = jest.spyOn(statusText, 'ResourceStatusText');
-  await renderAppWithServer(createFakeWithApp());
+  await renderAppWithServer(createFakeWithApps('storefront'));
   expect(renderStatus).toHaveBeenCalled();
   renderStatus.mockClear();
 

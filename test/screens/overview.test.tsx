@@ -6,14 +6,9 @@ import { installFakeClock } from '../support/fake-clock';
 import { advanceTime, pressButton, pressText, renderAppWithServer } from '../support/render-app';
 import { getResourceNames } from '../support/resource-rows';
 import { addServer, createTestDevice, launchServices } from '../support/test-device';
+import { createFakeWithApps } from '../support/watch-server';
 
 installFakeClock();
-
-function createFakeWithApps(...names: string[]) {
-  const fake = createFakeCoolify();
-  names.forEach((name) => fake.addApp({ name }));
-  return fake;
-}
 
 async function searchFor(query: string) {
   await pressButton('Search');
